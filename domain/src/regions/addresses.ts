@@ -1,0 +1,59 @@
+import { readDistrict } from './district-spellings';
+import { settleAddress, settleDistrict } from './succession';
+import { neighbourhoodCode } from './tree';
+import type { ResolvedAddress } from './types';
+
+const NEIGHBOURHOOD_NAME = /^[가-힣][가-힣\d]{0,18}[동읍면가]$/;
+const RI_NAME = /^[가-힣][가-힣\d]*리(?=$|[(\d])/;
+/** The only neighbourhoods whose names end as a road's does. */
+const NAMED_AS_ROADS = ['세종로', '남성로', '시장북로'];
+
+function wordsOf(text: string): string[] {
+  return text
+    .normalize('NFC')
+    .split(/[\s,\u200b]+/)
+    .filter(Boolean);
+}
+
+function settleWords(
+  filedCode: string,
+  [first = '', second = '']: readonly string[],
+): ResolvedAddress | null {
+  // People run the lot into the name: 화곡동1056-3.
+  const name = first.replace(/산?\d+(-\d+)?(번지)?$/, '');
+  if (!NEIGHBOURHOOD_NAME.test(name) && !NAMED_AS_ROADS.includes(name))
+    return null;
+  const ri = /[읍면]$/.test(name) ? RI_NAME.exec(second)?.[0] : undefined;
+  return settleAddress(filedCode, name, ri ?? null);
+}
+
+/** Today's district and neighbourhood for a lot address in any spelling used since 2014. */
+export function resolveAddress(text: string): ResolvedAddress | null {
+  const district = readDistrict(wordsOf(text));
+  return district && settleWords(district.code, district.rest);
+}
+
+/** The same for the ministry's feed, which gives a district code and `화곡동` or `오포읍 양벌리`. */
+export function resolveFeedAddress(
+  sggCd: string,
+  umdNm: string,
+): ResolvedAddress | null {
+  const words = wordsOf(umdNm).filter((word) => !/[시구]$/.test(word));
+  return settleWords(sggCd.trim(), words);
+}
+
+/**
+ * The narrowest region that a lot or road address names: its neighbourhood, else its district.
+ * A road address gives its 동 in brackets, if at all.
+ */
+export function regionCodeOfAddress(text: string): string | null {
+  const [street = '', bracketed = ''] = text.split(/[()]/);
+  const district = readDistrict(wordsOf(street));
+  if (!district) return null;
+  const address =
+    settleWords(district.code, district.rest) ??
+    settleWords(district.code, wordsOf(bracketed));
+  return address
+    ? neighbourhoodCode(address.districtCode, address.neighbourhood)
+    : settleDistrict(district.code, null);
+}
