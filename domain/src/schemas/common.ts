@@ -1,0 +1,23 @@
+import Joi from 'joi';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE, MAX_PAGE_SIZE } from '../api/paging';
+import { MONTH_PATTERN } from '../months';
+
+export const monthSchema = Joi.string().pattern(MONTH_PATTERN, 'YYYY-MM');
+
+/** Only the form; whether the region exists is the route's answer to give. */
+export const regionCodeSchema = Joi.string()
+  .trim()
+  .normalize('NFC')
+  .pattern(/^\d{2}(\d{3}(-[가-힣0-9.·]{1,30})?)?$/, 'region code');
+
+export const idSchema = Joi.string().max(64);
+export const idParamsSchema = Joi.object({ id: idSchema.required() });
+
+export const pageKeys = {
+  page: Joi.number().integer().min(1).max(MAX_PAGE).default(1),
+  pageSize: Joi.number()
+    .integer()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .default(DEFAULT_PAGE_SIZE),
+};
