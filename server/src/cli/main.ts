@@ -1,0 +1,35 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { version } from '../../../package.json';
+import { storageFault } from '../db/faults';
+import { OperatorError } from '../operator-error';
+
+// Each command is loaded on demand, so that an import does not pay for the HTTP server.
+program
+  .name('villa')
+  .version(version)
+  .description('Korean villa prices, trends and listings')
+  .showHelpAfterError();
+
+program
+  .command('serve')
+  .description('serve the API and the web app, after importing any files given')
+  .argument('[paths...]', 'files or folders to import first')
+  .option(
+    '--print-codes',
+    'print sign-in codes for any caller when no delivery is set up',
+  )
+  .action(async (paths: string[], options: { printCodes?: boolean }) =>
+    (await import('./serve')).runServe(paths, options),
+  );
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const message =
+    error instanceof OperatorError
+      ? error.message
+      : storageFault(error)?.message;
+  console.error(message ?? error);
+  process.exitCode = 1;
+}

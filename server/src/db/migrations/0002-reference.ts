@@ -1,0 +1,7 @@
+import type { SchemaModule } from 'kysely';
+
+export async function createReferenceTables(
+  schema: SchemaModule,
+): Promise<void> {
+  void schema;
+}

@@ -1,0 +1,7 @@
+import type { SchemaModule } from 'kysely';
+
+export async function createListingsTables(
+  schema: SchemaModule,
+): Promise<void> {
+  void schema;
+}

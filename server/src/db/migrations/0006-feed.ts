@@ -1,0 +1,5 @@
+import type { SchemaModule } from 'kysely';
+
+export async function createFeedTables(schema: SchemaModule): Promise<void> {
+  void schema;
+}

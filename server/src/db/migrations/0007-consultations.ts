@@ -1,0 +1,7 @@
+import type { SchemaModule } from 'kysely';
+
+export async function createConsultationsTables(
+  schema: SchemaModule,
+): Promise<void> {
+  void schema;
+}

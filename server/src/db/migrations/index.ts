@@ -1,0 +1,20 @@
+import type { SchemaModule } from 'kysely';
+import { createDealsTables } from './0001-deals';
+import { createReferenceTables } from './0002-reference';
+import { createAccountsTables } from './0003-accounts';
+import { createListingsTables } from './0004-listings';
+import { createInterestTables } from './0005-interest';
+import { createFeedTables } from './0006-feed';
+import { createConsultationsTables } from './0007-consultations';
+
+/** Run in this order. A released migration never changes: append a new one. */
+export const MIGRATIONS: readonly ((schema: SchemaModule) => Promise<void>)[] =
+  [
+    createDealsTables,
+    createReferenceTables,
+    createAccountsTables,
+    createListingsTables,
+    createInterestTables,
+    createFeedTables,
+    createConsultationsTables,
+  ];

@@ -1,0 +1,69 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { WRITE_WAIT_MS, type Reader, type Store, type Writer } from './store';
+import type { Tables } from './tables';
+
+export const IN_MEMORY = ':memory:';
+const LOCK_POLL_MS = 3;
+
+function connect(file: string): Database.Database {
+  const connection = new Database(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  connection.pragma('journal_size_limit = 67108864');
+  return connection;
+}
+
+function queryBuilderOn(database: Database.Database): Writer {
+  return new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+}
+
+// SQLite's own wait would block the event loop, and with it every lookup, while an import writes.
+async function takeWriteLock(connection: Database.Database): Promise<void> {
+  const deadline = Date.now() + WRITE_WAIT_MS;
+  for (;;) {
+    try {
+      connection.exec('BEGIN IMMEDIATE');
+      return;
+    } catch (error) {
+      const isBusy =
+        error instanceof Database.SqliteError &&
+        error.code.startsWith('SQLITE_BUSY');
+      if (!isBusy || Date.now() > deadline) throw error;
+      await sleep(LOCK_POLL_MS);
+    }
+  }
+}
+
+export function openSqlite(file: string): Store {
+  const writing = connect(file);
+  writing.pragma('busy_timeout = 0');
+  const writer = queryBuilderOn(writing);
+  // A second connection keeps reads going while a write waits for its turn.
+  const reading = file === IN_MEMORY ? writing : connect(file);
+  const reader = reading === writing ? writer : queryBuilderOn(reading);
+
+  return {
+    engine: 'sqlite',
+    db: reader,
+    read: <Result>(work: (db: Reader) => Promise<Result>): Promise<Result> =>
+      reader.transaction().execute(work),
+    write: <Result>(work: (tx: Writer) => Promise<Result>): Promise<Result> =>
+      writer.connection().execute(async (tx) => {
+        await takeWriteLock(writing);
+        try {
+          const result = await work(tx);
+          writing.exec('COMMIT');
+          return result;
+        } finally {
+          if (writing.inTransaction) writing.exec('ROLLBACK');
+        }
+      }),
+    close: async (): Promise<void> => {
+      reading.close();
+      writing.close();
+    },
+  };
+}

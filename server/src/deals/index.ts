@@ -1,0 +1,1 @@
+export type { BatchFilter, DealBatch } from './batch';

@@ -1,0 +1,6 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+
+export function addReportsRoutes(app: FastifyInstance, context: Context): void {
+  void [app, context];
+}
