@@ -1,0 +1,106 @@
+// Prices are KRW and unit prices KRW per exclusive m². Every route here answers 404 `not_found` for an
+// unknown region, 404 `region_split` for a retired code with several successors (`fields.successors`
+// lists their codes, comma-separated), and 403 `forbidden` for `new_presale` outside the capital region.
+// A retired code with one successor is answered under the successor's `regionCode`.
+import type { Category } from '../categories';
+import type { Month } from '../months';
+
+export * from './prices/deals';
+export * from './prices/insights';
+
+/** A figure from fewer deals than this is thin: drawn hollow, and never called a real move. */
+export const THIN_SAMPLE = 5;
+/** A pooled figure, or a jeonse ratio, needs this many deals. */
+export const POOLED_SAMPLE = 10;
+export const DEFAULT_SERIES_MONTHS = 24;
+/** From this jeonse ratio the app cautions. */
+export const JEONSE_CAUTION_RATIO = 0.8;
+/** Above this ratio a lease counts towards `shareAtRisk`. */
+export const JEONSE_RISK_RATIO = 0.9;
+
+/** The prices are null where the count is 0. */
+export interface PriceFigure {
+  medianPerM2: number | null;
+  p25PerM2: number | null;
+  p75PerM2: number | null;
+  sampleCount: number;
+}
+
+/** The months that a figure pools, both ends included. */
+export interface MonthWindow {
+  from: Month;
+  to: Month;
+}
+
+export interface RegionQuery {
+  regionCode: string;
+}
+
+export interface CategoryQuery extends RegionQuery {
+  category: Category;
+}
+
+/** `GET /prices`. `from=2014-07` gives the whole history; a `to` in the future is moved back to the last full month. */
+export interface PricesQuery extends CategoryQuery {
+  from?: Month;
+  to?: Month;
+}
+
+export interface PricePoint extends PriceFigure {
+  month: Month;
+  /** False when nothing was imported for this deal type, province and month, which is not "no deals". */
+  loaded: boolean;
+  /** More reports may still arrive for this month. */
+  provisional: boolean;
+}
+
+export interface PriceChange {
+  /** To one decimal: 3.2 is a rise of 3.2%. */
+  percent: number;
+  /** False when the move is within sampling noise, or either month is thin. */
+  beyondNoise: boolean;
+}
+
+export interface RecentFigure {
+  /** 3, 6 or 12: the shortest window ending at `month` that holds `POOLED_SAMPLE` deals. */
+  months: number;
+  medianPerM2: number;
+  p25PerM2: number;
+  p75PerM2: number;
+  sampleCount: number;
+}
+
+/** How many of a province's or city's districts have a deal in `month`. */
+export interface DistrictCoverage {
+  withDeals: number;
+  total: number;
+  /** True when the figure rests on under half of them, which the screen then says. */
+  underHalf: boolean;
+}
+
+export interface Prices {
+  regionCode: string;
+  category: Category;
+  /** The latest month present for this deal type in the province, or `to`; null if there is none. */
+  month: Month | null;
+  /** That month's point; null when the region has no deal in it. */
+  latest: PricePoint | null;
+  /** Against the calendar month before; null if either has no deal. */
+  change: PriceChange | null;
+  /** Against the same month a year before; null if either has no deal. */
+  yearChange: PriceChange | null;
+  /** Null when even 12 months hold too few deals: offer `widerRegionCode`. */
+  recent: RecentFigure | null;
+  /** One point per calendar month, oldest first; empty when `month` is null. */
+  series: PricePoint[];
+  /** The newest point with a deal up to `month`, even if older than the series. */
+  lastKnown: PricePoint | null;
+  /** The usual home size in whole m²: the median area of recent deals. Null with no deal ever. */
+  usualAreaM2: number | null;
+  /** The region one level up; null for a province. */
+  widerRegionCode: string | null;
+  /** Null for a district or neighbourhood, and when `latest` is null. */
+  districts: DistrictCoverage | null;
+  /** True when no records at all have been imported. */
+  storeEmpty: boolean;
+}

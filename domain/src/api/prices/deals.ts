@@ -1,0 +1,75 @@
+import type { Category } from '../../categories';
+import type { DealType } from '../../deals';
+import type { Month } from '../../months';
+import type { Page, PageQuery } from '../paging';
+import type { CategoryQuery, RegionQuery } from '../prices';
+
+export const DEAL_SORTS = [
+  'day',
+  'price',
+  'unitPrice',
+  'area',
+  'floor',
+  'builtYear',
+] as const;
+export type DealSort = (typeof DEAL_SORTS)[number];
+export type SortOrder = 'asc' | 'desc';
+
+/** `GET /prices/deals`. Newest day first by default. An unknown floor or build year sorts last. */
+export interface DealsQuery extends CategoryQuery, Partial<PageQuery> {
+  month: Month;
+  sort?: DealSort;
+  order?: SortOrder;
+}
+
+export interface ListedDeal {
+  /** Unique within a list, until the next import. */
+  id: string;
+  dealType: DealType;
+  /** The neighbourhood; with `lot` it opens `GET /prices/building`. */
+  regionCode: string;
+  /** Empty when unknown; there is then no building to open. */
+  lot: string;
+  building: string;
+  month: Month;
+  day: number;
+  /** Old records give only a third of the month: the deal fell from `day` to this day. Otherwise null. */
+  lastDay: number | null;
+  /** The price, or the deposit. */
+  price: number;
+  areaM2: number;
+  pricePerM2: number;
+  floor: number | null;
+  builtYear: number | null;
+  basement: boolean;
+  direct: boolean;
+  renewal: boolean;
+  /** Why the deal enters no figure; null for a market deal. */
+  leftOut: 'cancelled' | 'public_buyer' | null;
+}
+
+/** `total` counts left-out deals too, so it is `sampleCount` plus `leftOutCount`. */
+export interface MonthDeals extends Page<ListedDeal> {
+  regionCode: string;
+  category: Category;
+  month: Month;
+  sampleCount: number;
+  leftOutCount: number;
+}
+
+/** `GET /prices/building`; `regionCode` is a neighbourhood. */
+export interface BuildingQuery extends RegionQuery, Partial<PageQuery> {
+  lot: string;
+}
+
+/** A lot's sales and leases of every age, newest first. A lot without deals gives an empty page. */
+export interface BuildingHistory extends Page<ListedDeal> {
+  regionCode: string;
+  lot: string;
+  /** The name and build year that its newest deals give. */
+  building: string;
+  builtYear: number | null;
+  /** Market deals of each type, over the whole history. */
+  saleCount: number;
+  jeonseCount: number;
+}
