@@ -1,0 +1,181 @@
+import type { BoundingBox, LatLng } from '../distance';
+import type { Month } from '../months';
+import type { Theme } from '../themes';
+import type { Page, PageQuery } from './paging';
+
+export const LISTING_DEAL_TYPES = [
+  'presale',
+  'sale',
+  'jeonse',
+  'monthly',
+] as const;
+export const LISTING_SORTS = [
+  'newest',
+  'price',
+  'price_desc',
+  'distance',
+] as const;
+export const STATION_REACH_METRES = 1000;
+
+export type ListingDealType = (typeof LISTING_DEAL_TYPES)[number];
+export type ListingSort = (typeof LISTING_SORTS)[number];
+export type ListingStatus = 'draft' | 'active' | 'hidden' | 'closed';
+
+/** In KRW. A price that the deal type does not use is null. */
+export interface ListingPrices {
+  dealType: ListingDealType;
+  salePrice: number | null;
+  deposit: number | null;
+  monthlyRent: number | null;
+}
+
+interface RequiredFacts extends LatLng {
+  areaM2: number;
+  rooms: number;
+  /** Negative below ground. */
+  floor: number;
+  address: string;
+  /** A neighbourhood, or a district where the address names none. */
+  regionCode: string;
+}
+
+interface OptionalFacts extends ListingPrices {
+  /** As the lister wrote it. Show `listingTitle(listing, language)` from `@villa/domain/listings`. */
+  title: string | null;
+  isNewBuild: boolean;
+  isDirectDeal: boolean;
+  builtYear: number | null;
+  moveInCost: number | null;
+  themes: Theme[];
+  description: string;
+  photoPaths: string[];
+}
+
+/** All that a lister states. Only a draft may hold a null for a required fact. */
+export type ListingFacts = OptionalFacts & {
+  [Key in keyof RequiredFacts]: RequiredFacts[Key] | null;
+};
+
+interface ListingRecord {
+  id: string;
+  ownerId: string;
+  /** Open reports. */
+  reportCount: number;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface Listing extends ListingRecord, OptionalFacts, RequiredFacts {
+  status: Exclude<ListingStatus, 'draft'>;
+}
+
+export type DraftListing = ListingRecord & ListingFacts & { status: 'draft' };
+
+/** The answer of `POST /listings` and `PATCH /listings/:id`. */
+export type AnyListing = Listing | DraftListing;
+
+/** `POST /listings`, with an optional `Idempotency-Key` header. The status defaults to `active`. */
+export type ListingRequest = Partial<ListingFacts> & {
+  status?: 'draft' | 'active';
+};
+
+/** `PATCH /listings/:id`: only the fields that change; null clears one. */
+export type ListingChanges = Partial<ListingFacts> & {
+  status?: 'draft' | 'active' | 'closed';
+};
+
+export interface NearestStation {
+  id: string;
+  name: string;
+  nameEn: string;
+  metres: number;
+  walkingMinutes: number;
+}
+
+/** A listing as lists and its own page show it. */
+export interface ListingView extends Listing {
+  /** False when nobody is signed in. */
+  isFavourite: boolean;
+  /** Within 1 km. */
+  nearestStation: NearestStation | null;
+  /** From the position or station that was searched, otherwise null. */
+  metres: number | null;
+}
+
+/** `GET /listings/:id`. A draft answers only its owner; a hidden listing its owner and moderators. */
+export type ListingResponse = ListingView | DraftListing;
+
+/** `GET /listings`: active listings that pass every filter given. */
+export interface ListingsQuery extends Partial<PageQuery>, Partial<LatLng> {
+  /** west,south,east,north. Adds `clusters` to the answer. */
+  bbox?: string;
+  /** A province, city, district or neighbourhood. */
+  regionCode?: string;
+  /** A line's key: within 1 km of any of its stations. */
+  line?: string;
+  /** Within 1 km of it. */
+  stationId?: string;
+  /** Each word is in the title, the address or the name of a station within 1 km. */
+  q?: string;
+  /** One, or several joined by commas: any of them. */
+  dealType?: string;
+  /** One, or several joined by commas: all of them, but any of the room counts. */
+  theme?: string;
+  isNewBuild?: boolean;
+  isDirectDeal?: boolean;
+  /** On the sale price, or else the deposit. */
+  minPrice?: number;
+  maxPrice?: number;
+  minArea?: number;
+  maxArea?: number;
+  /** 4 means four or more. */
+  rooms?: number;
+  /** `newest` by default. `distance` needs `lat` and `lng`, or `stationId`. */
+  sort?: ListingSort;
+}
+
+export interface ListingCluster extends LatLng {
+  count: number;
+  /** Zoom to it, or list what it holds by sending it as `bbox`. It has no size when all share one spot. */
+  bounds: BoundingBox;
+  /** A lone pin carries its listing's id and prices. */
+  id?: string;
+  prices?: ListingPrices;
+}
+
+export interface ListingsResponse extends Page<ListingView> {
+  /** With `bbox` only. The counts add up to `total`, whatever the page. */
+  clusters?: ListingCluster[];
+}
+
+/** `GET /me/listings`, last changed first. `DELETE /listings/:id` removes a draft. */
+export type MyListingsResponse = Page<AnyListing>;
+
+/** `GET /me/favourites`, last saved first. `PUT` and `DELETE /me/favourites/:id` answer 204. */
+export type FavouritesResponse = Page<ListingView>;
+
+/** `GET /suggestions`, with optional `lat`, `lng` and paging: presale listings, best match first. */
+export type SuggestionsResponse = Page<
+  ListingView & { matchesRegion: boolean; matchedThemes: Theme[] }
+>;
+
+/** `GET /listings/:id/valuation`. With fewer than 5 comparables the three amounts are null. */
+export interface ValuationResponse {
+  listingId: string;
+  lowKRW: number | null;
+  midKRW: number | null;
+  highKRW: number | null;
+  comparableCount: number;
+  /** In English. The fields below let the app word it in either language. */
+  explanation: string;
+  computedAt: string;
+  /** The deals compared. A monthly listing shows the home's sale value. */
+  basis: 'sale' | 'jeonse';
+  regionCode: string;
+  fromMonth: Month;
+  toMonth: Month;
+  minAreaM2: number;
+  maxAreaM2: number;
+  /** False when the listing's age is unknown. */
+  ageAdjusted: boolean;
+}

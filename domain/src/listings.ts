@@ -1,0 +1,73 @@
+import type {
+  ListingDealType,
+  ListingFacts,
+  ListingPrices,
+} from './api/listings';
+import { findRegion, type RegionLanguage } from './regions';
+
+export const LISTING_LIMITS = {
+  maxPrice: 10_000_000_000,
+  minAreaM2: 10,
+  maxAreaM2: 300,
+  maxRooms: 10,
+  lowestFloor: -3,
+  highestFloor: 99,
+  firstBuiltYear: 1900,
+  photos: 20,
+  title: 60,
+  address: 200,
+  description: 2000,
+} as const;
+
+export const PRICE_FIELDS = ['salePrice', 'deposit', 'monthlyRent'] as const;
+export type PriceField = (typeof PRICE_FIELDS)[number];
+
+/** The prices that each deal type requires. It has no others. */
+export const PRICES_OF: Record<ListingDealType, readonly PriceField[]> = {
+  presale: ['salePrice'],
+  sale: ['salePrice'],
+  jeonse: ['deposit'],
+  monthly: ['deposit', 'monthlyRent'],
+};
+
+const DEAL_NAMES: Record<RegionLanguage, Record<ListingDealType, string>> = {
+  ko: { presale: '분양', sale: '매매', jeonse: '전세', monthly: '월세' },
+  en: {
+    presale: 'presale',
+    sale: 'sale',
+    jeonse: 'jeonse',
+    monthly: 'monthly rent',
+  },
+};
+const KOREAN_ROOM_NAMES = ['원룸', '투룸', '쓰리룸', '포룸'];
+
+/** The price that lists filter and sort by: the sale price, or else the deposit. */
+export function headlinePrice({ salePrice, deposit }: ListingPrices): number {
+  return salePrice ?? deposit ?? 0;
+}
+
+function roomsName(rooms: number, language: RegionLanguage): string {
+  if (language === 'en') return `${rooms}-room`;
+  return KOREAN_ROOM_NAMES[rooms - 1] ?? `방 ${rooms}개`;
+}
+
+/** The lister's title, or else the neighbourhood, rooms and deal type. */
+export function listingTitle(
+  {
+    title,
+    regionCode,
+    rooms,
+    dealType,
+  }: Pick<ListingFacts, 'title' | 'regionCode' | 'rooms' | 'dealType'>,
+  language: RegionLanguage,
+): string {
+  if (title) return title;
+  const region = findRegion(regionCode ?? '');
+  return [
+    language === 'ko' ? region?.nameKo : region?.nameEn,
+    rooms && roomsName(rooms, language),
+    DEAL_NAMES[language][dealType],
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
