@@ -1,0 +1,81 @@
+export const ROLES = ['seeker', 'lister', 'moderator'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const GENDERS = ['f', 'm', 'unstated'] as const;
+export type Gender = (typeof GENDERS)[number];
+
+export const CODE_LENGTH = 6;
+export const CODE_MINUTES = 10;
+export const MAX_NAME_LENGTH = 40;
+export const MAX_INTEREST_REGIONS = 20;
+
+/** What `PATCH /me` may change. The three workplace fields are set, or cleared, together. */
+export interface Profile {
+  /** Empty until the user gives one: a name made from the address would disclose it. */
+  displayName: string;
+  gender: Gender;
+  workplaceLat: number | null;
+  workplaceLng: number | null;
+  workplaceLabel: string | null;
+  interestRegions: string[];
+  interestThemes: string[];
+  pushToken: string | null;
+  notifyOptIn: boolean;
+}
+
+export type ProfileChanges = Partial<Profile>;
+
+/** The answer of `GET /me` and `PATCH /me`. Only its owner ever receives it. */
+export interface User extends Profile {
+  id: string;
+  role: Role;
+  email: string | null;
+  phone: string | null;
+  rewardPoints: number;
+  createdAt: string;
+}
+
+/** The body of `POST /auth/start`. */
+export type Contact = { email: string } | { phone: string };
+
+export interface SignInStarted {
+  /** `printed` means that the code is in the server's terminal. */
+  delivery: 'email' | 'sms' | 'printed';
+}
+
+export type VerifyRequest = Contact & { code: string };
+
+/** The answer of `POST /auth/verify` and, in the demo, of `POST /auth/sample { role }`. */
+export interface Session {
+  token: string;
+  user: User;
+}
+
+export const ANNOUNCEMENT_KINDS = ['event', 'benefit'] as const;
+export const MAX_NOTICE_TITLE_LENGTH = 80;
+export const MAX_NOTICE_BODY_LENGTH = 500;
+
+/** The body of `POST /notices`. */
+export interface Announcement {
+  kind: (typeof ANNOUNCEMENT_KINDS)[number];
+  title: string;
+  body: string;
+}
+
+export interface AnnouncementSent {
+  recipients: number;
+}
+
+/** For a consultation, `title` is the listing's and `body` is empty. */
+export interface NoticeContent {
+  kind: Announcement['kind'] | 'consultation';
+  title: string;
+  body: string;
+}
+
+/** An item of `GET /me/notices`. */
+export interface Notice extends NoticeContent {
+  id: string;
+  isRead: boolean;
+  createdAt: string;
+}

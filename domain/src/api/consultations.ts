@@ -1,0 +1,37 @@
+export const CONSULTATION_STATUSES = ['new', 'contacted', 'closed'] as const;
+export type ConsultationStatus = (typeof CONSULTATION_STATUSES)[number];
+
+export const CONSULTATION_BOXES = ['sent', 'received'] as const;
+export type ConsultationBox = (typeof CONSULTATION_BOXES)[number];
+
+export const MAX_MESSAGE_LENGTH = 500;
+/** Per user and listing, on one Korean calendar day. */
+export const CONSULTATIONS_PER_DAY = 5;
+
+export interface ConsultationFields {
+  name: string;
+  phone: string;
+  /** The app sends an ISO instant; other clients may send words, such as "weekday evenings". */
+  preferredTime: string;
+  message: string;
+}
+
+/** The body of `POST /consultations`. */
+export interface ConsultationRequest extends ConsultationFields {
+  listingId: string;
+}
+
+/** An item of `GET /consultations?box=sent|received`. */
+export interface Consultation extends ConsultationRequest {
+  id: string;
+  /** The title when the request was made. */
+  listingTitle: string;
+  requesterId: string;
+  status: ConsultationStatus;
+  createdAt: string;
+}
+
+/** A consultation only moves forward. */
+export function nextStatuses(status: ConsultationStatus): ConsultationStatus[] {
+  return CONSULTATION_STATUSES.slice(CONSULTATION_STATUSES.indexOf(status) + 1);
+}

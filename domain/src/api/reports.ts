@@ -1,0 +1,47 @@
+export const REPORT_REASONS = [
+  'not_exist',
+  'wrong_price',
+  'wrong_photos',
+  'other',
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const REPORT_STATUSES = ['open', 'upheld', 'dismissed'] as const;
+export type ReportStatus = (typeof REPORT_STATUSES)[number];
+
+export const REWARD_POINTS = 1000;
+export const REPORTS_TO_HIDE = 3;
+export const MAX_REPORT_PHOTOS = 5;
+export const MAX_REPORT_TEXT_LENGTH = 1000;
+
+export interface ReportFields {
+  reason: ReportReason;
+  detail: string;
+}
+
+/** The body of `POST /reports`. */
+export interface ReportRequest extends ReportFields {
+  listingId: string;
+  photoPaths: string[];
+}
+
+/** An item of `GET /me/reports` and of the moderators' `GET /reports?status=`. */
+export interface Report extends ReportFields {
+  id: string;
+  /** Null once the listing is erased. The report, and its points, outlive it. */
+  listingId: string | null;
+  listingTitle: string | null;
+  /** Null once the reporter's account is erased. */
+  reporterId: string | null;
+  photoPaths: string[];
+  status: ReportStatus;
+  moderatorNote: string | null;
+  rewardPoints: number;
+  createdAt: string;
+}
+
+/** The body of `POST /reports/:id/resolve`. */
+export interface Resolution {
+  action: 'uphold' | 'dismiss';
+  note: string;
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  Announcement,
+  Notice,
+  NoticeContent,
+} from '@villa/domain/api/accounts';
+import type { Page, PageQuery } from '@villa/domain/api/paging';
+import { readPage } from '../db/read-page';
+import type { Reader, Writer } from '../db/store';
+
+export async function notify(
+  tx: Writer,
+  userId: string,
+  content: NoticeContent,
+  now: Date,
+): Promise<void> {
+  await tx
+    .insertInto('notices')
+    .values({
+      ...content,
+      id: randomUUID(),
+      user_id: userId,
+      created_at: now.toISOString(),
+    })
+    .execute();
+}
+
+/** Puts the notice in the inbox of everyone who opted in, and returns how many they are. */
+export async function announce(
+  tx: Writer,
+  { kind, title, body }: Announcement,
+  now: Date,
+): Promise<number> {
+  const { numInsertedOrUpdatedRows } = await tx
+    .insertInto('notices')
+    .columns(['user_id', 'id', 'kind', 'title', 'body', 'created_at'])
+    .expression(
+      tx
+        .selectFrom('users')
+        .select(({ val }) => [
+          'users.id as user_id',
+          val(randomUUID()).as('id'),
+          val(kind).as('kind'),
+          val(title).as('title'),
+          val(body).as('body'),
+          val(now.toISOString()).as('created_at'),
+        ])
+        .where('notify_opt_in', '=', 1),
+    )
+    .executeTakeFirstOrThrow();
+  return Number(numInsertedOrUpdatedRows);
+}
+
+export function listNotices(
+  db: Reader,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<Notice>> {
+  return readPage(
+    db
+      .selectFrom('notices')
+      .selectAll()
+      .where('user_id', '=', userId)
+      .orderBy('created_at', 'desc')
+      .orderBy('id'),
+    page,
+    ({ id, kind, title, body, is_read, created_at }) => ({
+      id,
+      kind,
+      title,
+      body,
+      isRead: is_read === 1,
+      createdAt: created_at,
+    }),
+  );
+}
+
+export async function markRead(
+  tx: Writer,
+  userId: string,
+  ids: string[],
+): Promise<void> {
+  await tx
+    .updateTable('notices')
+    .set({ is_read: 1 })
+    .where('user_id', '=', userId)
+    .where('id', 'in', ids)
+    .execute();
+}

@@ -1,0 +1,51 @@
+import { randomBytes } from 'node:crypto';
+import type { Session } from '@villa/domain/api/accounts';
+import type { Context } from '../context';
+import type { Writer } from '../db/store';
+import type { Caller } from '../http/access';
+import { digest } from './digest';
+import { readUser, roleOf } from './users';
+
+const SESSION_MS = 30 * 24 * 60 * 60 * 1000;
+
+export async function openSession(
+  tx: Writer,
+  userId: string,
+  now: Date,
+): Promise<Session> {
+  const token = randomBytes(32).toString('base64url');
+  await tx
+    .deleteFrom('sessions')
+    .where('expires_at', '<=', now.toISOString())
+    .execute();
+  await tx
+    .insertInto('sessions')
+    .values({
+      token_hash: digest(token),
+      user_id: userId,
+      expires_at: new Date(now.getTime() + SESSION_MS).toISOString(),
+    })
+    .execute();
+  return { token, user: await readUser(tx, userId) };
+}
+
+export async function closeSession(tx: Writer, token: string): Promise<void> {
+  await tx
+    .deleteFrom('sessions')
+    .where('token_hash', '=', digest(token))
+    .execute();
+}
+
+export async function authenticate(
+  context: Context,
+  token: string,
+): Promise<Caller | null> {
+  const row = await context.store.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .select(['users.id', 'gender', 'is_lister', 'is_moderator'])
+    .where('token_hash', '=', digest(token))
+    .where('expires_at', '>', context.now().toISOString())
+    .executeTakeFirst();
+  return row ? { id: row.id, role: roleOf(row), gender: row.gender } : null;
+}

@@ -1,0 +1,44 @@
+import type { Gender, NoticeContent } from '@villa/domain/api/accounts';
+import type { Generated } from 'kysely';
+
+export interface UsersTable {
+  id: string;
+  email: string | null;
+  phone: string | null;
+  display_name: Generated<string>;
+  // Kept apart, so that a former moderator who has posted is a lister again.
+  is_lister: Generated<number>;
+  is_moderator: Generated<number>;
+  gender: Generated<Gender>;
+  workplace_lat: number | null;
+  workplace_lng: number | null;
+  workplace_label: string | null;
+  interest_regions: Generated<string>;
+  interest_themes: Generated<string>;
+  push_token: string | null;
+  notify_opt_in: Generated<number>;
+  reward_points: Generated<number>;
+  created_at: string;
+}
+
+declare module '../db/tables' {
+  interface Tables {
+    users: UsersTable;
+    sessions: { token_hash: string; user_id: string; expires_at: string };
+    /** One row for each code asked for in the last hour, which is also what the limits count. */
+    sign_in_codes: {
+      id: string;
+      address_hash: string;
+      caller_hash: string;
+      code_hash: string;
+      tries_left: number;
+      created_at: string;
+    };
+    notices: NoticeContent & {
+      user_id: string;
+      id: string;
+      is_read: Generated<number>;
+      created_at: string;
+    };
+  }
+}

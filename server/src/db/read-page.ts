@@ -1,0 +1,30 @@
+import {
+  pageOffset,
+  type Page,
+  type PageQuery,
+} from '@villa/domain/api/paging';
+import { sql, type SelectQueryBuilder } from 'kysely';
+
+/** One page of an ordered query, with the count of all its rows. */
+export async function readPage<
+  Database,
+  Table extends keyof Database,
+  Row,
+  Item,
+>(
+  query: SelectQueryBuilder<Database, Table, Row>,
+  { page, pageSize }: PageQuery,
+  toItem: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const rows = await query
+    .limit(pageSize)
+    .offset(pageOffset({ page, pageSize }))
+    .execute();
+  const { total } = await query
+    .clearSelect()
+    .clearOrderBy()
+    .select(sql<number>`count(*)`.as('total'))
+    .$castTo<{ total: number }>()
+    .executeTakeFirstOrThrow();
+  return { items: rows.map(toItem), total, page, pageSize };
+}
