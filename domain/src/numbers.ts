@@ -1,0 +1,15 @@
+/** Digits grouped by thousands, with at most `decimals` places and no trailing zeros. */
+export function formatNumber(value: number, decimals: number = 0): string {
+  const rounded = Number(value.toFixed(decimals));
+  const [whole = '', fraction] = String(rounded).split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
+  return fraction ? `${grouped}.${fraction}` : grouped;
+}
+
+const WELL_FORMED = /^-?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/;
+
+/** NaN unless every comma groups thousands, since `12,5` could be 12.5 or 125. */
+export function parseNumber(text: string): number {
+  const plain = text.normalize('NFKC').trim();
+  return WELL_FORMED.test(plain) ? Number(plain.replace(/,/g, '')) : NaN;
+}
