@@ -1,0 +1,61 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND = '#358B8B';
+
+const config: ExpoConfig = {
+  name: 'Villa',
+  slug: 'villa',
+  scheme: 'villa',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'kr.villa.app', supportsTablet: true },
+  android: {
+    package: 'kr.villa.app',
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      backgroundColor: BRAND,
+    },
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  locales: { ko: './locales/permissions.ko.json' },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    'expo-secure-store',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position centres the map and puts nearby villas first.',
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera takes photos for your listing or report.',
+        photosPermission:
+          'Saved photos can be added to your listing or report.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY,
+      },
+    ],
+  ],
+  extra: { hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY) },
+  // The server keeps its root for the API. Expo applies the base URL to exported web builds.
+  experiments: { typedRoutes: true, baseUrl: '/app' },
+};
+
+export default config;

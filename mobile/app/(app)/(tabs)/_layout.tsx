@@ -1,0 +1,86 @@
+import type { BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
+import { DrawerActions } from '@react-navigation/native';
+import { router, Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppHeader } from '@/components/navigation/AppHeader';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { size, typography } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { useWideScreen } from '@/hooks/useWideScreen';
+
+const TABS = [
+  { route: 'index', screen: 'map', icon: 'map' },
+  { route: 'search', screen: 'search', icon: 'search' },
+  { route: 'prices', screen: 'prices', icon: 'pricetag' },
+  { route: 'trends', screen: 'trends', icon: 'stats-chart' },
+  { route: 'me', screen: 'me', icon: 'person' },
+] as const;
+
+export default function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const wide = useWideScreen();
+
+  const header = ({
+    options,
+    navigation,
+    route,
+  }: BottomTabHeaderProps): ReactElement => (
+    <AppHeader
+      title={options.title}
+      left={
+        !wide && (
+          <IconButton
+            icon="menu"
+            label={t('common.menu')}
+            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+          />
+        )
+      }
+      right={
+        route.name !== 'me' && (
+          <IconButton
+            icon="person-outline"
+            label={t('common.screens.me')}
+            onPress={() => router.navigate('/me')}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{
+        header,
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.brandText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { ...typography.caption, fontWeight: '600' },
+        tabBarStyle: { height: size.bar + bottom, paddingTop: 4 },
+      }}
+    >
+      {TABS.map(({ route, screen, icon }) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{
+            title: t(`common.screens.${screen}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                color={focused ? 'accent' : 'brand'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  ThemeProvider,
+} from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SampleStrip } from '@/components/ui/SampleStrip';
+import { usePlatformPreferences } from '@/hooks/usePlatformPreferences';
+import { useTheme } from '@/hooks/useTheme';
+
+/** What surrounds every screen: the theme, the status bar and the sample label. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const { dark, colors } = useTheme();
+  const base = dark ? DarkTheme : DefaultTheme;
+  const { brandText: primary, page: background, card, text, border } = colors;
+  usePlatformPreferences();
+  return (
+    <ThemeProvider
+      value={{
+        ...base,
+        colors: { ...base.colors, primary, background, card, text, border },
+      }}
+    >
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <SafeAreaView
+        edges={['top', 'left', 'right']}
+        style={{ flex: 1, backgroundColor: card }}
+      >
+        <SampleStrip />
+        {children}
+      </SafeAreaView>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { makeStyles } from '@/hooks/useTheme';
+import { useUser } from '@/stores/session';
+import { PreferenceSwitches } from './PreferenceSwitches';
+
+const ROWS = [
+  { screen: 'suggestions', icon: 'sparkles-outline', audience: 'anyone' },
+  { screen: 'compare', icon: 'git-compare-outline', audience: 'anyone' },
+  { screen: 'post', icon: 'add-circle-outline', audience: 'member' },
+  { screen: 'commute', icon: 'train-outline', audience: 'member' },
+  { screen: 'about', icon: 'information-circle-outline', audience: 'anyone' },
+  {
+    screen: 'moderation',
+    icon: 'shield-checkmark-outline',
+    audience: 'moderator',
+  },
+] as const;
+
+const useStyles = makeStyles(({ colors }) => ({
+  content: { flexGrow: 1 },
+  profile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    padding: 20,
+    backgroundColor: colors.page,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  avatar: {
+    width: 56,
+    height: 56,
+    borderRadius: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.brand,
+  },
+  rows: { flexGrow: 1, paddingHorizontal: 20, paddingVertical: space.md },
+  switches: { padding: 20, borderTopWidth: 1, borderColor: colors.border },
+}));
+
+export function DrawerMenu({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const user = useUser();
+  const requireSignIn = useRequireSignIn();
+  const paddingBottom = useBottomInset();
+  const rows = ROWS.filter(
+    ({ audience }) => audience !== 'moderator' || user?.role === 'moderator',
+  );
+
+  const open = ({ screen, audience }: (typeof ROWS)[number]): void => {
+    const show = (): void => router.push(`/${screen}`);
+    onClose();
+    if (audience === 'anyone') show();
+    else requireSignIn(show);
+  };
+  const openProfile = (): void => {
+    onClose();
+    if (user) router.navigate('/me');
+    else requireSignIn();
+  };
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <Touchable style={styles.profile} onPress={openProfile}>
+        <View style={styles.avatar}>
+          <Icon name="person" size={28} color="onDark" />
+        </View>
+        <Column fill gap="none">
+          <Text variant="heading" numberOfLines={2}>
+            {user
+              ? user.displayName || (user.email ?? user.phone)
+              : t('common.signIn')}
+          </Text>
+          <Text variant="small" color="secondary">
+            {t(user ? 'common.screens.me' : 'common.signInHint')}
+          </Text>
+        </Column>
+      </Touchable>
+      <View style={styles.rows}>
+        {rows.map((row) => (
+          <ListRow
+            key={row.screen}
+            icon={row.icon}
+            title={t(`common.screens.${row.screen}`)}
+            right={null}
+            onPress={() => open(row)}
+          />
+        ))}
+      </View>
+      <View style={styles.switches}>
+        <PreferenceSwitches />
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/ui/Layout';
+import { Segmented } from '@/components/ui/Segmented';
+import { UnitSwitch } from '@/components/ui/UnitSwitch';
+import { APPEARANCES, languageOf, usePreferences } from '@/stores/preferences';
+
+// Each language is named in itself, so that it can be found from the other.
+const LANGUAGE_OPTIONS = [
+  { value: 'ko', label: '한국어' },
+  { value: 'en', label: 'English' },
+] as const;
+
+export function PreferenceSwitches(): ReactElement {
+  const { t } = useTranslation();
+  const preferences = usePreferences();
+  return (
+    <Column>
+      <Segmented
+        label={t('common.language')}
+        options={LANGUAGE_OPTIONS}
+        value={languageOf(preferences)}
+        onChange={(language) => usePreferences.setState({ language })}
+      />
+      <Segmented
+        label={t('common.appearance.label')}
+        options={APPEARANCES.map((value) => ({
+          value,
+          label: t(`common.appearance.${value}`),
+        }))}
+        value={preferences.appearance}
+        onChange={(appearance) => usePreferences.setState({ appearance })}
+      />
+      <UnitSwitch />
+    </Column>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { radius, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface CardProps extends ViewProps {
+  title?: string;
+  subtitle?: string;
+  /** Sits opposite the title. */
+  right?: ReactNode;
+}
+
+const useStyles = makeStyles(({ colors, shadow }) => ({
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    padding: space.lg,
+    gap: space.md,
+    boxShadow: shadow,
+  },
+}));
+
+export function Card({
+  title,
+  subtitle,
+  right,
+  children,
+  style,
+  ...props
+}: CardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View {...props} style={[styles.card, style]}>
+      {title !== undefined && (
+        <Row>
+          <Column fill gap="none">
+            <Text variant="heading" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="small" color="secondary">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {right}
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}

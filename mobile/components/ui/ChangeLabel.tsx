@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
+import { Text, type TextProps } from './Text';
+
+const LOOKS = {
+  up: { mark: '▲ ', color: 'rise' },
+  down: { mark: '▼ ', color: 'fall' },
+  flat: { mark: '', color: 'secondary' },
+  unknown: { mark: '–', color: 'secondary' },
+} as const;
+
+interface ChangeLabelProps {
+  /** 2.5 means up 2.5%. */
+  percent: number | null | undefined;
+  variant?: TextProps['variant'];
+  /** Greys a move that means little. */
+  muted?: boolean;
+}
+
+function directionOf(percent: number | null): keyof typeof LOOKS {
+  if (percent === null) return 'unknown';
+  if (Math.abs(percent) < 0.05) return 'flat';
+  return percent > 0 ? 'up' : 'down';
+}
+
+export function ChangeLabel({
+  percent = null,
+  variant = 'small',
+  muted,
+}: ChangeLabelProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const direction = directionOf(percent);
+  const { mark, color } = LOOKS[direction];
+  const amount = percent === null ? '' : format.percent(Math.abs(percent));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(`common.change.${direction}`, { percent: amount })}
+    >
+      <Text variant={variant} bold color={muted ? 'secondary' : color}>
+        {mark + amount}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: Action;
+}
+
+const styles = StyleSheet.create({
+  state: {
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xl,
+    paddingHorizontal: space.lg,
+  },
+  action: { marginTop: space.sm },
+});
+
+export function EmptyState({
+  icon,
+  title,
+  hint,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <Icon name={icon} size={64} color="brand" />
+      <Text variant="heading" center>
+        {title}
+      </Text>
+      {hint !== undefined && (
+        <Text variant="small" color="secondary" center>
+          {hint}
+        </Text>
+      )}
+      {action && <Button {...action} variant="brand" style={styles.action} />}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { headerGradient, size, space } from '@/constants/theme';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface GradientHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** Sits on the light end, so it needs a fill of its own. */
+  right?: ReactNode;
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    padding: space.lg,
+    gap: space.md,
+  },
+  // Text stays on the deep end of the gradient.
+  words: { flexShrink: 1, maxWidth: '72%' },
+});
+
+export function GradientHeader({
+  title,
+  subtitle,
+  right,
+  children,
+}: GradientHeaderProps): ReactElement {
+  return (
+    <LinearGradient
+      {...headerGradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0.6 }}
+    >
+      <View style={styles.content}>
+        {title !== undefined && (
+          <Row spread>
+            <View style={styles.words}>
+              <Text
+                variant="figure"
+                color="onDark"
+                role="heading"
+                aria-level={2}
+              >
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="small" color="onDark">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {right}
+          </Row>
+        )}
+        {children}
+      </View>
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,37 @@
+import { parseMoney } from '@villa/domain/parse-money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { ParsedField, type NumericFieldProps } from './ParsedField';
+
+function wonOf(text: string): number {
+  const parsed = parseMoney(text);
+  return 'won' in parsed ? parsed.won : NaN;
+}
+
+/** Uses the full keyboard, since amounts are typed with 억, 만 or M. */
+export function MoneyField({
+  hint,
+  ...field
+}: NumericFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const explain = (text: string): string => {
+    const parsed = parseMoney(text);
+    return t(
+      'problem' in parsed && parsed.problem === 'ambiguous'
+        ? 'common.money.ambiguous'
+        : 'common.money.unreadable',
+    );
+  };
+  return (
+    <ParsedField
+      placeholder={t('common.money.example')}
+      {...field}
+      hint={field.value ? `= ${format.exactMoney(field.value)}` : hint}
+      parse={wonOf}
+      print={format.exactMoney}
+      explain={explain}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { Action } from './EmptyState';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { TONES, type Tone } from './tones';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  text: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.control, paddingHorizontal: space.md },
+  words: { paddingVertical: 10 },
+  action: { maxWidth: '36%' },
+  link: { textDecorationLine: 'underline' },
+});
+
+export function Notice({
+  text,
+  title,
+  tone = 'info',
+  icon,
+  action,
+}: NoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const { fill, ink } = TONES[tone];
+  const warns = tone === 'caution' || tone === 'danger';
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor: colors[fill] }]}
+    >
+      <Icon
+        name={
+          icon ?? (warns ? 'warning-outline' : 'information-circle-outline')
+        }
+        color={ink}
+      />
+      <Column fill gap="none" style={styles.words}>
+        {title !== undefined && (
+          <Text variant="small" bold color={ink}>
+            {title}
+          </Text>
+        )}
+        <Text variant="small" color={ink}>
+          {text}
+        </Text>
+      </Column>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="small" bold center color={ink} style={styles.link}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,30 @@
+import { parseNumber } from '@villa/domain/numbers';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ParsedField, type NumericFieldProps } from './ParsedField';
+
+const KEYBOARDS = {
+  whole: 'number-pad',
+  decimal: 'decimal-pad',
+  signed: 'numbers-and-punctuation',
+} as const;
+
+interface NumberFieldProps extends NumericFieldProps {
+  kind?: keyof typeof KEYBOARDS;
+}
+
+export function NumberField({
+  kind = 'whole',
+  ...field
+}: NumberFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ParsedField
+      keyboardType={KEYBOARDS[kind]}
+      {...field}
+      parse={parseNumber}
+      print={String}
+      explain={() => t('common.notANumber')}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { toFailure } from '@/lib/failure';
+import { Notice } from './Notice';
+
+/** The part of a react-query result that the kit reads. */
+export interface QueryLike<Data> {
+  data: Data | undefined;
+  error: unknown;
+  dataUpdatedAt: number;
+  refetch: () => Promise<unknown>;
+}
+
+const isOnline = (): boolean => onlineManager.isOnline();
+
+/** Dates the data on screen when it cannot be refreshed. */
+export function OfflineNotice({
+  query,
+}: {
+  query: QueryLike<unknown>;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useSyncExternalStore(onlineManager.subscribe, isOnline);
+  if (!query.dataUpdatedAt || (online && !query.error)) return null;
+
+  const offline = !online || toFailure(query.error).kind === 'offline';
+  return (
+    <Notice
+      tone="caution"
+      icon="cloud-offline-outline"
+      text={t(offline ? 'common.offlineAsOf' : 'common.staleAsOf', {
+        date: format.date(query.dataUpdatedAt),
+      })}
+      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+    />
+  );
+}

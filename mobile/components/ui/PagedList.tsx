@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { ErrorState } from './ErrorState';
+import { OfflineNotice, type QueryLike } from './OfflineNotice';
+import { QueryState } from './QueryState';
+import { SkeletonBlocks } from './Skeleton';
+
+interface PagedListProps<Item> {
+  /** From `usePagedQuery`, or any query whose data has `items`. */
+  query: QueryLike<{ items: Item[] }> & {
+    hasNextPage?: boolean;
+    isFetching: boolean;
+    isFetchNextPageError?: boolean;
+    fetchNextPage?: () => Promise<unknown>;
+  };
+  renderItem: (item: Item) => ReactElement;
+  keyOf: (item: Item, index: number) => string;
+  empty: ReactElement;
+  header?: ReactNode;
+  /** Space below each item. */
+  gap?: number;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+  },
+  header: { gap: space.md, paddingVertical: space.md },
+});
+
+/** A whole screen's list, with its loading, empty, offline and error states. It scrolls by itself. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  keyOf,
+  empty,
+  header,
+  gap = space.md,
+}: PagedListProps<Item>): ReactElement {
+  const pull = usePullToRefresh(query.refetch);
+  const bottom = useBottomInset();
+  const loadMore = (): void => {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
+  };
+  const footer = query.isFetchNextPageError ? (
+    <ErrorState error={query.error} onRetry={loadMore} />
+  ) : (
+    <SkeletonBlocks heights={[72]} />
+  );
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        {...pull}
+        tabIndex={0}
+        data={query.data?.items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => (
+          <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>
+        )}
+        onEndReached={loadMore}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: space.lg,
+          paddingBottom: space.lg + bottom,
+        }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <OfflineNotice query={query} />
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryState quiet query={query}>
+            {() => empty}
+          </QueryState>
+        }
+        ListFooterComponent={query.hasNextPage ? footer : null}
+      />
+    </View>
+  );
+}

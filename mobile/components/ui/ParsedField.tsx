@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface NumericFieldProps extends Omit<
+  TextFieldProps,
+  'value' | 'onChange' | 'onChangeText'
+> {
+  value: number | null | undefined;
+  /** Null when empty and NaN when unreadable, so that validation never mistakes one for the other. */
+  onChange: (value: number | null) => void;
+}
+
+interface ParsedFieldProps extends NumericFieldProps {
+  parse: (text: string) => number;
+  print: (value: number) => string;
+  explain: (unreadableText: string) => string;
+}
+
+/** Holds the text as typed while the form holds the number. */
+export function ParsedField({
+  value = null,
+  onChange,
+  parse,
+  print,
+  explain,
+  error,
+  onBlur,
+  ...field
+}: ParsedFieldProps): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [editing, setEditing] = useState(false);
+  const read = (text: string): number | null =>
+    text.trim() === '' ? null : parse(text);
+  const printed = value === null || Number.isNaN(value) ? '' : print(value);
+  const text = editing || Object.is(read(typed), value) ? typed : printed;
+  const unreadable = Number.isNaN(read(text)) && (!editing || Boolean(error));
+
+  return (
+    <TextField
+      autoCorrect={false}
+      autoCapitalize="none"
+      {...field}
+      value={text}
+      error={unreadable ? explain(text) : error}
+      onChangeText={(next) => {
+        setTyped(next);
+        setEditing(true);
+        onChange(read(next));
+      }}
+      onBlur={(event) => {
+        setEditing(false);
+        onBlur?.(event);
+      }}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { radius, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+export interface ChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+interface PillProps {
+  label: string;
+  onPress: () => void;
+  /** Leave out for a pill that acts and holds no state. */
+  selected?: boolean;
+  role?: 'radio' | 'checkbox' | 'button';
+  icon?: IconName;
+}
+
+interface PillStripProps {
+  children: ReactNode;
+  /** Flows onto more lines, where the default scrolls sideways. */
+  wrap?: boolean;
+  /** Scrolls to the screen's edges from inside a padded parent. */
+  bleed?: boolean;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: {
+    backgroundColor: colors.brandText,
+    borderColor: colors.brandText,
+  },
+  strip: { flexDirection: 'row', columnGap: space.sm },
+  wrap: { flexWrap: 'wrap' },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  bleed: { marginHorizontal: -space.lg },
+  inset: { paddingHorizontal: space.lg },
+}));
+
+export function Pill({
+  label,
+  onPress,
+  selected,
+  icon,
+  role = selected === undefined ? 'button' : 'checkbox',
+}: PillProps): ReactElement {
+  const styles = useStyles();
+  const ink = selected ? 'onBrand' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={onPress}
+    >
+      <View style={[styles.pill, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={ink} />}
+        <Text variant="small" bold color={ink}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function PillStrip({
+  children,
+  wrap,
+  bleed,
+}: PillStripProps): ReactElement {
+  const styles = useStyles();
+  if (wrap) return <View style={[styles.strip, styles.wrap]}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.scroller, bleed && styles.bleed]}
+      contentContainerStyle={[styles.strip, bleed && styles.inset]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** One choice among pills. */
+export function PillRow<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  ...layout
+}: ChoiceProps<Value> & Omit<PillStripProps, 'children'>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <PillStrip {...layout}>
+        {options.map((option) => (
+          <Pill
+            key={option.value}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </PillStrip>
+    </View>
+  );
+}

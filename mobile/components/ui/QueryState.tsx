@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorState } from './ErrorState';
+import { OfflineNotice, type QueryLike } from './OfflineNotice';
+import { SkeletonBlocks } from './Skeleton';
+
+interface QueryStateProps<Data> {
+  query: QueryLike<Data>;
+  children: (data: Data) => ReactNode;
+  skeleton?: ReactElement;
+  /** Leaves out the offline notice, for a screen that already shows one. */
+  quiet?: boolean;
+}
+
+/** A skeleton, an error with a retry, or the data, dated when it could not be refreshed. */
+export function QueryState<Data>({
+  query,
+  children,
+  skeleton = <SkeletonBlocks />,
+  quiet,
+}: QueryStateProps<Data>): ReactElement {
+  if (query.data === undefined) {
+    return query.error ? (
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    ) : (
+      skeleton
+    );
+  }
+  return (
+    <>
+      {!quiet && <OfflineNotice query={query} />}
+      {children(query.data)}
+    </>
+  );
+}

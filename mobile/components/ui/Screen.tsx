@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { size, space } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { makeStyles, useTheme } from '@/hooks/useTheme';
+import { KeyboardSafe } from './KeyboardSafe';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Runs edge to edge above the padded content, and scrolls with it. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+  scrollEnabled?: boolean;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  column: {
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+  content: { paddingTop: space.lg, gap: space.lg },
+  footer: {
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  actions: { paddingVertical: space.md, gap: space.sm },
+}));
+
+export function Screen({
+  children,
+  header,
+  footer,
+  onRefresh,
+  scrollRef,
+  scrollEnabled,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const bottom = useBottomInset();
+  const pull = usePullToRefresh(onRefresh);
+  return (
+    <KeyboardSafe>
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        scrollEnabled={scrollEnabled}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              {...pull}
+              tintColor={colors.brand}
+              colors={[colors.brand]}
+            />
+          )
+        }
+      >
+        {header}
+        <View
+          style={[
+            styles.column,
+            styles.content,
+            { paddingBottom: space.xl + (footer ? 0 : bottom) },
+          ]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <View style={[styles.column, styles.actions]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardSafe>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import type { ChoiceProps } from './Pill';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const useStyles = makeStyles(({ colors, dark, shadow }) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radius.control,
+    backgroundColor: colors.muted,
+  },
+  segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control - 3,
+  },
+  selected: {
+    backgroundColor: dark ? colors.brandTint : colors.card,
+    boxShadow: shadow,
+  },
+}));
+
+export function Segmented<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.face, selected && styles.selected]}>
+              <Text
+                variant="small"
+                bold
+                center
+                color={selected ? 'brandText' : 'secondary'}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import { IconButton } from './IconButton';
+import { KeyboardSafe } from './KeyboardSafe';
+import { Row } from './Layout';
+import { SampleStrip } from './SampleStrip';
+import { Text } from './Text';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to the content, for lists. */
+  tall?: boolean;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderTopLeftRadius: space.xl,
+    borderTopRightRadius: space.xl,
+    backgroundColor: colors.card,
+  },
+  fill: { flex: 1 },
+  header: { paddingLeft: space.lg, padding: space.sm },
+  content: { paddingHorizontal: space.lg, gap: space.md },
+  scrolled: { paddingBottom: space.lg },
+  footer: { padding: space.lg, paddingTop: space.md, gap: space.sm },
+}));
+
+/** A modal that rises from the bottom. It covers Sign-in too, so close it before a guarded action. */
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+  footer,
+  tall,
+}: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardSafe>
+        <View style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={onClose}
+          />
+          <View
+            style={[
+              styles.sheet,
+              tall && styles.fill,
+              { paddingBottom: insets.bottom },
+            ]}
+          >
+            <SampleStrip />
+            <Row style={styles.header}>
+              <Text
+                variant="heading"
+                role="heading"
+                aria-level={2}
+                style={styles.fill}
+              >
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                variant="plain"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+            {tall ? (
+              <View style={[styles.fill, styles.content]}>{children}</View>
+            ) : (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, styles.scrolled]}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </View>
+      </KeyboardSafe>
+    </Modal>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+
+/** The value once it has stopped changing, so that typing sends one request. */
+export function useDebounced<Value>(
+  value: Value,
+  delayMs: number = 250,
+): Value {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return settled;
+}

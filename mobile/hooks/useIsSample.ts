@@ -1,0 +1,31 @@
+import { useQuery, type QueryFunctionContext } from '@tanstack/react-query';
+import type { Health } from '@villa/domain/api/health';
+import { getJson } from '@/lib/api';
+import { endSession } from '@/stores/session';
+
+async function fetchHealth({
+  client,
+  queryKey,
+}: QueryFunctionContext): Promise<Health> {
+  const health = await getJson<Health>('/health');
+  const known = client.getQueryData<Health>(queryKey);
+  // The demo and the real store can share an address, and what one saved must not show under the other.
+  if (known && known.sample !== health.sample) {
+    await endSession();
+    void client.resetQueries({
+      predicate: (query) => query.queryKey[0] !== queryKey[0],
+    });
+  }
+  return health;
+}
+
+export function useIsSample(): boolean {
+  const { data } = useQuery({
+    queryKey: ['health'],
+    queryFn: fetchHealth,
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.data ? false : 5000),
+    meta: { persist: true },
+  });
+  return data?.sample ?? false;
+}

@@ -1,0 +1,24 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en, ko } from '@/locales';
+import { languageOf, usePreferences } from '@/stores/preferences';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  resources: { en: { translation: en }, ko: { translation: ko } },
+  lng: languageOf(usePreferences.getState()),
+  initAsync: false,
+  showSupportNotice: false,
+  // React draws every string as text, so escaping here would show entities.
+  interpolation: { escapeValue: false },
+});
+
+usePreferences.subscribe((preferences) => {
+  const language = languageOf(preferences);
+  if (language !== i18next.language) void i18next.changeLanguage(language);
+});

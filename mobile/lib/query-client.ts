@@ -1,0 +1,49 @@
+import { QueryClient, type Query } from '@tanstack/react-query';
+import { useSession } from '@/stores/session';
+import type { ApiFailure } from './failure';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiFailure;
+    queryMeta: {
+      /** Kept on the phone, to open offline. */
+      persist?: boolean;
+      /** Belongs to whoever is signed in. */
+      account?: boolean;
+    };
+  }
+}
+
+const MINUTE_MS = 60_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Offline, a request fails at once and the screen says so, where the default would wait silently.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      staleTime: MINUTE_MS,
+      gcTime: 24 * 60 * MINUTE_MS,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+function mayDependOnAccount({ meta }: Query): boolean {
+  return Boolean(meta?.account) || !meta?.persist;
+}
+
+useSession.subscribe(({ user }, { user: previous }) => {
+  if (user?.id === previous?.id) return;
+  if (previous) {
+    for (const query of queryClient
+      .getQueryCache()
+      .findAll({ predicate: mayDependOnAccount }))
+      query.reset();
+  }
+  // Screens first redraw for the new account, which switches off the queries that need one.
+  setTimeout(
+    () => void queryClient.invalidateQueries({ predicate: mayDependOnAccount }),
+  );
+});

@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { API_URL } from './api-url';
+
+/** Android cannot read a row over 2 MB, and a character takes up to three bytes. */
+export const MAX_SAVED_CHARACTERS = 600_000;
+
+/** Keeps what fits: the account's own data first, then whatever was fetched last. */
+export function serializeWithinLimit(client: PersistedClient): string {
+  let room = MAX_SAVED_CHARACTERS;
+  const queries = client.clientState.queries
+    .map((query) => ({
+      ...query,
+      state: {
+        ...query.state,
+        status: 'success' as const,
+        error: null,
+        fetchFailureReason: null,
+      },
+    }))
+    .sort(
+      (a, b) =>
+        Number(b.meta?.account ?? false) - Number(a.meta?.account ?? false) ||
+        b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'villa.queries',
+    serialize: serializeWithinLimit,
+  }),
+  maxAge: Infinity,
+  buster: `${Constants.expoConfig?.version} ${API_URL}`,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) =>
+      Boolean(meta?.persist) && state.data !== undefined,
+  },
+};

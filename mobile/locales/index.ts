@@ -1,0 +1,45 @@
+import * as about from './about';
+import * as account from './account';
+import * as common from './common';
+import * as consultations from './consultations';
+import * as listings from './listings';
+import * as map from './map';
+import * as nearby from './nearby';
+import * as post from './post';
+import * as prices from './prices';
+import * as regions from './regions';
+import * as reports from './reports';
+import * as search from './search';
+import * as trends from './trends';
+
+export const en = {
+  common: common.en,
+  regions: regions.en,
+  prices: prices.en,
+  trends: trends.en,
+  about: about.en,
+  account: account.en,
+  consultations: consultations.en,
+  reports: reports.en,
+  post: post.en,
+  listings: listings.en,
+  map: map.en,
+  search: search.en,
+  nearby: nearby.en,
+};
+
+export const ko = {
+  common: common.ko,
+  regions: regions.ko,
+  prices: prices.ko,
+  trends: trends.ko,
+  about: about.ko,
+  account: account.ko,
+  consultations: consultations.ko,
+  reports: reports.ko,
+  post: post.ko,
+  listings: listings.ko,
+  map: map.ko,
+  search: search.ko,
+  nearby: nearby.ko,
+};

@@ -1,0 +1,88 @@
+import { areaInUnit, type AreaUnit } from '@villa/domain/area';
+import {
+  AREA_SYMBOLS,
+  formatExactMoney,
+  formatMoney,
+  formatUnitAmount,
+  formatUnitPrice,
+  type Language,
+} from '@villa/domain/money';
+import {
+  koreanDay,
+  monthOfYear,
+  yearOf,
+  type Month,
+} from '@villa/domain/months';
+import { formatNumber } from '@villa/domain/numbers';
+
+export interface Format {
+  language: Language;
+  unit: AreaUnit;
+  /** `㎡`, `평`, `m²` or `pyeong`. */
+  unitSymbol: string;
+  money: (won: number) => string;
+  exactMoney: (won: number) => string;
+  unitPrice: (wonPerM2: number) => string;
+  /** A unit price in the chosen unit, without the unit's symbol. */
+  unitAmount: (wonPerM2: number) => string;
+  area: (areaM2: number, unit?: AreaUnit) => string;
+  /** `2016년 6월` or `Jun 2016`. */
+  month: (month: Month) => string;
+  /** `16.06` or `Jun ’16`. */
+  shortMonth: (month: Month) => string;
+  /** The day in Korea, from an instant or a `YYYY-MM-DD` day. */
+  date: (when: Date | string | number) => string;
+  count: (value: number, decimals?: number) => string;
+  /** Takes a percentage: 12.3 gives `12.3%`. */
+  percent: (percentage: number, decimals?: number) => string;
+  distance: (metres: number) => string;
+}
+
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(
+  ' ',
+);
+
+function monthName(month: Month): string {
+  return MONTH_NAMES[monthOfYear(month) - 1] ?? '';
+}
+
+export function createFormat(language: Language, unit: AreaUnit): Format {
+  const korean = language === 'ko';
+  const month = (value: Month): string =>
+    korean
+      ? `${yearOf(value)}년 ${monthOfYear(value)}월`
+      : `${monthName(value)} ${yearOf(value)}`;
+
+  return {
+    language,
+    unit,
+    unitSymbol: AREA_SYMBOLS[language][unit],
+    money: (won) => formatMoney(won, language),
+    exactMoney: (won) => formatExactMoney(won, language),
+    unitPrice: (wonPerM2) => formatUnitPrice(wonPerM2, language, unit),
+    unitAmount: (wonPerM2) => formatUnitAmount(wonPerM2, language, unit),
+    area: (areaM2, shownUnit = unit) =>
+      [
+        formatNumber(areaInUnit(areaM2, shownUnit), 1),
+        AREA_SYMBOLS[language][shownUnit],
+      ].join(korean ? '' : ' '),
+    month,
+    shortMonth: (value) =>
+      korean
+        ? value.slice(2).replace('-', '.')
+        : `${monthName(value)} ’${value.slice(2, 4)}`,
+    date: (when) => {
+      const day = koreanDay(new Date(when));
+      const dayOfMonth = Number(day.slice(8));
+      return korean
+        ? `${month(day)} ${dayOfMonth}일`
+        : `${dayOfMonth} ${month(day)}`;
+    },
+    count: formatNumber,
+    percent: (percentage, decimals = 1) => `${percentage.toFixed(decimals)}%`,
+    distance: (metres) =>
+      Math.round(metres) < 1000
+        ? `${formatNumber(metres)} m`
+        : `${formatNumber(metres / 1000, 1)} km`,
+  };
+}
