@@ -1,0 +1,97 @@
+import type { Month } from '../months';
+
+export const TREND_DIMENSIONS = [
+  'region',
+  'line',
+  'price_band',
+  'area_band',
+  'gender',
+] as const;
+export const TREND_MEASURES = ['sale', 'jeonse', 'interest'] as const;
+export type TrendDimension = (typeof TREND_DIMENSIONS)[number];
+export type TrendMeasure = (typeof TREND_MEASURES)[number];
+
+/** What each dimension can count. The first is its default. */
+export const MEASURES_OF: Record<
+  TrendDimension,
+  readonly [TrendMeasure, ...TrendMeasure[]]
+> = {
+  region: TREND_MEASURES,
+  line: TREND_MEASURES,
+  price_band: ['sale', 'jeonse'],
+  area_band: ['sale', 'jeonse'],
+  gender: ['interest'],
+};
+
+export const DEFAULT_TREND_LIMIT = 30;
+export const MAX_TREND_LIMIT = 500;
+/** A group of fewer people is never shown, nor counted in anything that is. */
+export const SMALLEST_SHOWN_GROUP = 5;
+
+/** `GET /trends` */
+export interface TrendsQuery {
+  dimension: TrendDimension;
+  measure?: TrendMeasure;
+  from?: Month;
+  to?: Month;
+  /** In place of `from`: this many months, ending at `to`. */
+  last?: number;
+  /** A province, city or district. */
+  regionCode?: string;
+  limit?: number;
+}
+
+/** Two sums over the same number of months: in the range, and in the period before it. */
+export interface Comparable {
+  current: number;
+  previous: number;
+}
+
+export interface TrendCounts {
+  total: number;
+  /** One per month. Null where nothing was imported, and for interest that is withheld. */
+  values: (number | null)[];
+  /** Null when no month can be compared. */
+  comparable: Comparable | null;
+}
+
+export interface TrendSeries extends TrendCounts {
+  key: string;
+  /** In Korean. */
+  label: string;
+  labelEn: string;
+  /** Lines only: the official colour, and the text of the line's badge. */
+  colour?: string;
+  badge?: string;
+}
+
+export interface TrendsResponse {
+  dimension: TrendDimension;
+  measure: TrendMeasure;
+  /** Under today's code. Null for the whole country. */
+  regionCode: string | null;
+  from: Month;
+  to: Month;
+  /** The first and latest months that hold this measure anywhere. While they are null, `months` is empty. */
+  firstMonth: Month | null;
+  latestMonth: Month | null;
+  months: Month[];
+  /** One per month: true if it is provisional or lacks some provinces, and so is left out of changes. */
+  provisional: boolean[];
+  series: TrendSeries[];
+  /** The number of rows before `limit` cut them. */
+  seriesCount: number;
+  /** The whole region, each deal or person once: what shares are taken of. */
+  overall: TrendCounts;
+  /** The period of equal length before the range, and how many of its months could be compared. */
+  preceding: { from: Month; to: Month; monthsCompared: number } | null;
+  /** The region's provinces for which no deal of this type was ever imported. */
+  missingProvinces: string[];
+  /** False until a station file is imported. */
+  stationsLoaded: boolean;
+}
+
+/** `POST /interest`: the signed-in caller looked up this region's prices. Answers 204. */
+export interface InterestBody {
+  regionCode: string;
+}

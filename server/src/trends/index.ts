@@ -1,0 +1,1 @@
+export { recordInterest } from './interest/record';
