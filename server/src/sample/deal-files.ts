@@ -1,0 +1,105 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { daysInMonth, yearOf, type Month } from '@villa/domain/months';
+import iconv from 'iconv-lite';
+import { buildingsOf } from './buildings';
+import {
+  activityIn,
+  drawLease,
+  drawSale,
+  LEASE_COLUMNS,
+  MONTHLY_RENT_SHARE,
+  SALE_COLUMNS,
+} from './deal-rows';
+import { neighbourhoodMarkets } from './neighbourhood-markets';
+import { randomFor } from './random';
+
+export interface SampleDealOptions {
+  months: readonly Month[];
+  /** Sales and jeonse leases together, on average, in the whole country. */
+  dealsPerMonth: number;
+  /** A real store refuses labelled files. Only tests and benchmarks leave the label out. */
+  labelled?: boolean;
+  seed?: number;
+}
+
+const SAMPLE_LABEL = '□ 예시 자료: 생성된 자료이며 실제 거래가 아닙니다.';
+const DOWNLOADS = [
+  {
+    name: 'sales',
+    kind: '매매',
+    columns: SALE_COLUMNS,
+    draw: drawSale,
+    rowsPerDeal: 0.58,
+  },
+  {
+    name: 'leases',
+    kind: '전월세',
+    columns: LEASE_COLUMNS,
+    draw: drawLease,
+    rowsPerDeal: 0.42 / (1 - MONTHLY_RENT_SHARE),
+  },
+];
+
+// No generated cell holds a quote.
+const csvLine = (cells: readonly (string | number)[]): string =>
+  `"${cells.join('","')}"\r\n`;
+
+function noticeOf(month: Month, kind: string): string[] {
+  const unfiltered = ['시도', '시군구', '읍면동', '면적', '금액선택'].map(
+    (filter) => `${filter} : 전체`,
+  );
+  return [
+    '□ 검색조건',
+    `계약일자 : ${month}-01 ~ ${month}-${daysInMonth(month)}`,
+    `실거래구분 : 연립다세대(${kind})`,
+    '주소구분 : 지번주소',
+    ...unfiltered,
+  ];
+}
+
+/** Writes a sale file and a lease file for each month, in the form of the ministry's download. */
+export async function writeSampleDeals(
+  folder: string,
+  options: SampleDealOptions,
+): Promise<void> {
+  const { months, dealsPerMonth, labelled = true, seed = 1 } = options;
+  const markets = neighbourhoodMarkets([]).map((market) => ({
+    market,
+    buildings: buildingsOf(market, dealsPerMonth),
+  }));
+  await mkdir(folder, { recursive: true });
+
+  for (const month of months) {
+    const standing = markets.map(({ market, buildings }) => ({
+      market,
+      buildings: buildings.filter(
+        ({ builtYear }) => builtYear <= yearOf(month),
+      ),
+    }));
+    for (const { name, kind, columns, draw, rowsPerDeal } of DOWNLOADS) {
+      const random = randomFor(`${seed} ${month} ${name}`);
+      const rowsInCountry = dealsPerMonth * rowsPerDeal * activityIn(month);
+      const rows = standing.flatMap((place) => {
+        const scene = { ...place, month, random };
+        return Array.from(
+          { length: random.count(rowsInCountry * place.market.share) },
+          () => draw(scene),
+        );
+      });
+      const notice = [
+        ...(labelled ? [SAMPLE_LABEL] : []),
+        ...noticeOf(month, kind),
+      ];
+      const lines = [
+        ...notice.map((line) => [line]),
+        ['NO', ...columns],
+        ...rows.map((row, index) => [index + 1, ...row]),
+      ];
+      await writeFile(
+        path.join(folder, `${name}-${month}.csv`),
+        iconv.encode(lines.map(csvLine).join(''), 'cp949'),
+      );
+    }
+  }
+}

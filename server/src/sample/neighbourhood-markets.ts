@@ -1,0 +1,105 @@
+import { metresBetween, type LatLng } from '@villa/domain/distance';
+import {
+  ancestorsOf,
+  districtCodeOf,
+  DISTRICTS,
+  neighbourhoodNameOf,
+  provinceCodeOf,
+  resolveAddress,
+  type Region,
+} from '@villa/domain/regions';
+import { randomFor } from './random';
+
+export interface NeighbourhoodMarket {
+  address: string;
+  /** Its part of the country's deals. */
+  share: number;
+  /** KRW per m² of a ten-year-old home in 2014-07. */
+  basePrice: number;
+  /** How strongly it follows the national price cycle. */
+  swing: number;
+}
+
+const GANGNAM: LatLng = { lat: 37.51, lng: 127.04 };
+const DEALS_PER_DISTRICT: Record<string, number> = {
+  '11': 60,
+  '28': 28,
+  '41': 17,
+  '26': 8,
+  '50': 12,
+  '27': 4,
+  '30': 5,
+};
+const URBAN_NAMES =
+  '중앙동 신촌동 본동 신흥동 대흥동 송정동 연지동 도원동 매화동 청수동 덕진동 화정동'.split(
+    ' ',
+  );
+const RURAL_NAMES = '중앙읍 청산면 송림면 덕곡면 양촌면'.split(' ');
+const NEIGHBOURHOODS_PER_DISTRICT = 7;
+
+const isRural = (district: Region): boolean => district.nameKo.endsWith('군');
+
+function addressesIn(
+  district: Region,
+  knownCodes: readonly string[],
+): string[] {
+  const prefix = [
+    ...new Set(
+      [...ancestorsOf(district.code), district].map(({ nameKo }) => nameKo),
+    ),
+  ];
+  // 세종's addresses name no district.
+  const above = (
+    provinceCodeOf(district.code) === '36' ? prefix.slice(0, 1) : prefix
+  ).join(' ');
+  const known = knownCodes
+    .filter((code) => districtCodeOf(code) === district.code)
+    .map(neighbourhoodNameOf);
+  const made = isRural(district)
+    ? RURAL_NAMES
+    : URBAN_NAMES.slice(Number(district.code) % 6);
+  return [...new Set([...known, ...made])]
+    .slice(0, Math.max(NEIGHBOURHOODS_PER_DISTRICT, known.length))
+    .map((name) => `${above} ${name}`)
+    .filter(
+      (address) => resolveAddress(address)?.districtCode === district.code,
+    );
+}
+
+function marketsIn(
+  district: Region,
+  knownCodes: readonly string[],
+): NeighbourhoodMarket[] {
+  const random = randomFor(district.code);
+  const kmFromGangnam = metresBetween(district, GANGNAM) / 1000;
+  const deals =
+    (DEALS_PER_DISTRICT[provinceCodeOf(district.code)] ?? 2.5) *
+    (isRural(district) ? 0.15 : 1) *
+    random.factor(0.35);
+  const price =
+    (isRural(district) ? 0.9e6 : 1.35e6) +
+    4.8e6 * Math.exp(-kmFromGangnam / 17);
+  const addresses = addressesIn(district, knownCodes);
+  const weightOf = (rank: number): number => 1 / (rank + 1);
+  const totalWeight = addresses.reduce(
+    (sum, _address, rank) => sum + weightOf(rank),
+    0,
+  );
+  return addresses.map((address, rank) => ({
+    address,
+    share: (deals * weightOf(rank)) / totalWeight,
+    basePrice: price * random.factor(0.13),
+    swing: (0.45 + 0.7 * Math.exp(-kmFromGangnam / 30)) * random.factor(0.12),
+  }));
+}
+
+/** Every real district, with the neighbourhoods named in `knownCodes` first and made-up ones after. */
+export function neighbourhoodMarkets(
+  knownCodes: readonly string[],
+): NeighbourhoodMarket[] {
+  const markets = DISTRICTS.flatMap((district) =>
+    marketsIn(district, knownCodes),
+  );
+  const total = markets.reduce((sum, { share }) => sum + share, 0);
+  return markets.map((market) => ({ ...market, share: market.share / total }));
+}
