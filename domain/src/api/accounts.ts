@@ -9,7 +9,7 @@ export const CODE_MINUTES = 10;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_INTEREST_REGIONS = 20;
 
-/** What `PATCH /me` may change. The three workplace fields are set, or cleared, together. */
+/** What `PATCH /me` may change. The workplace is set, or cleared with null, as a whole. */
 export interface Profile {
   /** Empty until the user gives one: a name made from the address would disclose it. */
   displayName: string;

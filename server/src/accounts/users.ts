@@ -76,7 +76,9 @@ export async function updateProfile(
   id: string,
   changes: ProfileChanges,
 ): Promise<User> {
-  const user = { ...(await readUser(tx, id)), ...changes };
+  // A new position must not keep the old one's name.
+  const moved = 'workplaceLat' in changes && { workplaceLabel: null };
+  const user = { ...(await readUser(tx, id)), ...moved, ...changes };
   await tx
     .updateTable('users')
     .set({

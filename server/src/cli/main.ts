@@ -23,6 +23,16 @@ program
     (await import('./serve')).runServe(paths, options),
   );
 
+program
+  .command('moderator')
+  .description('grant or withdraw the moderator role')
+  .addArgument(program.createArgument('<action>').choices(['add', 'remove']))
+  .argument('<address...>', 'an email address or mobile number')
+  // A number typed with spaces arrives as several arguments.
+  .action(async (action: 'add' | 'remove', address: string[]) =>
+    (await import('./moderator')).runModerator(action, address.join(' ')),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {

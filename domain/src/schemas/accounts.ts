@@ -1,0 +1,104 @@
+import Joi from 'joi';
+import {
+  ANNOUNCEMENT_KINDS,
+  CODE_LENGTH,
+  GENDERS,
+  MAX_INTEREST_REGIONS,
+  MAX_NAME_LENGTH,
+  MAX_NOTICE_BODY_LENGTH,
+  MAX_NOTICE_TITLE_LENGTH,
+  type Announcement,
+  type Contact,
+  type ProfileChanges,
+  type VerifyRequest,
+} from '../api/accounts';
+import { MOBILE_PATTERN, normalisePhone } from '../contacts';
+import { KOREA_BOX } from '../distance';
+import { findRegion } from '../regions';
+import { THEMES } from '../themes';
+import { regionCodeSchema } from './common';
+
+const CODE_PATTERN = new RegExp(`^\\d{${CODE_LENGTH}}$`);
+
+/** What a person typed. Hangul that arrives in separate letters is composed first, so lengths count syllables. */
+export const typedText = Joi.string().normalize('NFC').trim();
+
+export const phoneSchema = Joi.string()
+  .max(40)
+  .custom(normalisePhone)
+  .pattern(MOBILE_PATTERN)
+  .messages({
+    'string.pattern.base': '{#label} must be 010 followed by 8 digits',
+  });
+
+// The app's build of joi has no list of top-level domains.
+export const emailSchema = Joi.string()
+  .normalize('NFKC')
+  .trim()
+  .lowercase()
+  .email({ tlds: false });
+
+export const codeSchema = Joi.string()
+  .normalize('NFKC')
+  .replace(/[\s-]/g, '')
+  .pattern(CODE_PATTERN)
+  .messages({
+    'string.pattern.base': `{#label} must be ${CODE_LENGTH} digits`,
+  });
+
+export const displayNameSchema = typedText.max(MAX_NAME_LENGTH).allow('');
+
+const contactKeys = { email: emailSchema, phone: phoneSchema };
+
+export const contactSchema = Joi.object<Contact>(contactKeys)
+  .xor('email', 'phone')
+  .required();
+
+export const verifySchema = Joi.object<VerifyRequest>({
+  ...contactKeys,
+  code: codeSchema.required(),
+})
+  .xor('email', 'phone')
+  .required();
+
+const knownRegion = regionCodeSchema.custom((code: string, helpers) =>
+  findRegion(code)
+    ? code
+    : helpers.message({ custom: '{#label} is not a known region' }),
+);
+
+const withLatitude = (part: Joi.Schema): Joi.Schema =>
+  part.when('workplaceLat', { is: null, then: Joi.valid(null) });
+
+export const profileChangesSchema = Joi.object<ProfileChanges>({
+  displayName: displayNameSchema,
+  gender: Joi.string().valid(...GENDERS),
+  workplaceLat: Joi.number()
+    .min(KOREA_BOX.south)
+    .max(KOREA_BOX.north)
+    .allow(null),
+  workplaceLng: withLatitude(
+    Joi.number().min(KOREA_BOX.west).max(KOREA_BOX.east),
+  ),
+  workplaceLabel: withLatitude(typedText.max(200)),
+  interestRegions: Joi.array()
+    .items(knownRegion)
+    .unique()
+    .max(MAX_INTEREST_REGIONS),
+  interestThemes: Joi.array()
+    .items(Joi.string().valid(...THEMES))
+    .unique(),
+  pushToken: Joi.string().max(4096).allow(null),
+  notifyOptIn: Joi.boolean(),
+})
+  .and('workplaceLat', 'workplaceLng')
+  .with('workplaceLabel', 'workplaceLat')
+  .required();
+
+export const announcementSchema = Joi.object<Announcement>({
+  kind: Joi.string()
+    .valid(...ANNOUNCEMENT_KINDS)
+    .required(),
+  title: typedText.max(MAX_NOTICE_TITLE_LENGTH).required(),
+  body: typedText.max(MAX_NOTICE_BODY_LENGTH).required(),
+}).required();

@@ -1,0 +1,90 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { CODE_LENGTH, CODE_MINUTES } from '@villa/domain/api/accounts';
+import type { Reader, Writer } from '../db/store';
+import { ApiError } from '../http/errors';
+import { digest } from './digest';
+
+const TRIES_PER_CODE = 5;
+const STARTS_PER_HOUR = { address_hash: 5, caller_hash: 60 };
+
+function minutesBefore(now: Date, minutes: number): string {
+  return new Date(now.getTime() - minutes * 60_000).toISOString();
+}
+
+async function checkLimit(
+  db: Reader,
+  column: keyof typeof STARTS_PER_HOUR,
+  hash: string,
+): Promise<void> {
+  const starts = await db
+    .selectFrom('sign_in_codes')
+    .select('id')
+    .where(column, '=', hash)
+    .execute();
+  if (starts.length >= STARTS_PER_HOUR[column]) {
+    throw new ApiError(
+      429,
+      'too_many_codes',
+      'Too many codes were asked for. Try again in an hour.',
+    );
+  }
+}
+
+/** Makes a code for the address, in place of any earlier one. */
+export async function issueCode(
+  tx: Writer,
+  address: string,
+  caller: string,
+  now: Date,
+): Promise<string> {
+  const hashes = { address_hash: digest(address), caller_hash: digest(caller) };
+  await tx
+    .deleteFrom('sign_in_codes')
+    .where('created_at', '<=', minutesBefore(now, 60))
+    .execute();
+  await checkLimit(tx, 'address_hash', hashes.address_hash);
+  await checkLimit(tx, 'caller_hash', hashes.caller_hash);
+
+  const id = randomUUID();
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  await tx
+    .updateTable('sign_in_codes')
+    .set({ tries_left: 0 })
+    .where('address_hash', '=', hashes.address_hash)
+    .execute();
+  await tx
+    .insertInto('sign_in_codes')
+    .values({
+      id,
+      ...hashes,
+      code_hash: digest(id + code),
+      tries_left: TRIES_PER_CODE,
+      created_at: now.toISOString(),
+    })
+    .execute();
+  return code;
+}
+
+/** Answers false instead of throwing, because a rollback would forget the wrong try. */
+export async function redeemCode(
+  tx: Writer,
+  address: string,
+  code: string,
+  now: Date,
+): Promise<boolean> {
+  const live = await tx
+    .selectFrom('sign_in_codes')
+    .select(['id', 'code_hash', 'tries_left'])
+    .where('address_hash', '=', digest(address))
+    .where('tries_left', '>', 0)
+    .where('created_at', '>', minutesBefore(now, CODE_MINUTES))
+    .executeTakeFirst();
+  if (!live) return false;
+  const isRight = digest(live.id + code) === live.code_hash;
+  await tx
+    .updateTable('sign_in_codes')
+    .set({ tries_left: isRight ? 0 : live.tries_left - 1 })
+    .where('id', '=', live.id)
+    .execute();
+  return isRight;
+}
