@@ -2,6 +2,7 @@ import type {
   ListingDealType,
   ListingFacts,
   ListingPrices,
+  ListingStatus,
 } from './api/listings';
 import { findRegion, type RegionLanguage } from './regions';
 
@@ -18,6 +19,9 @@ export const LISTING_LIMITS = {
   address: 200,
   description: 2000,
 } as const;
+
+/** Anyone may open these, though only an active listing is found by search or on the map. */
+export const PUBLIC_STATUSES: readonly ListingStatus[] = ['active', 'closed'];
 
 export const PRICE_FIELDS = ['salePrice', 'deposit', 'monthlyRent'] as const;
 export type PriceField = (typeof PRICE_FIELDS)[number];

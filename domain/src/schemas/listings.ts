@@ -1,0 +1,160 @@
+import Joi from 'joi';
+import {
+  LISTING_DEAL_TYPES,
+  type ListingChanges,
+  type ListingFacts,
+} from '../api/listings';
+import { PHOTO_PATH_PATTERN } from '../api/media';
+import { KOREA_BOX } from '../distance';
+import {
+  LISTING_LIMITS as LIMITS,
+  PRICES_OF,
+  type PriceField,
+} from '../listings';
+import {
+  currentRegionCode,
+  districtCodeOf,
+  neighbourhoodNameOf,
+  regionCodeOfAddress,
+} from '../regions';
+import { THEMES, themesOf } from '../themes';
+import { regionCodeSchema } from './common';
+
+export type ValidListing = ListingFacts & {
+  status: 'draft' | 'active' | 'closed';
+};
+
+// A presale may be finished some years from now.
+const LAST_BUILT_YEAR = new Date().getFullYear() + 5;
+
+const text = Joi.string().normalize('NFC').trim();
+const wholeNumber = Joi.number().integer();
+const price = wholeNumber.min(1).max(LIMITS.maxPrice);
+
+export const photoPathsSchema = Joi.array()
+  .items(Joi.string().pattern(PHOTO_PATH_PATTERN, 'path from POST /media'))
+  .max(LIMITS.photos)
+  .unique();
+
+const districtOrNeighbourhood = regionCodeSchema.custom(
+  (code: string, helpers) => {
+    const current = currentRegionCode(code);
+    return 'code' in current && districtCodeOf(current.code)
+      ? current.code
+      : helpers.message({
+          custom: '{#label} must name a district or a neighbourhood of today',
+        });
+  },
+);
+
+const FACTS = {
+  dealType: Joi.string().valid(...LISTING_DEAL_TYPES),
+  title: text.max(LIMITS.title),
+  isNewBuild: Joi.boolean(),
+  isDirectDeal: Joi.boolean(),
+  salePrice: price,
+  deposit: price,
+  monthlyRent: price,
+  moveInCost: price,
+  areaM2: Joi.number().min(LIMITS.minAreaM2).max(LIMITS.maxAreaM2),
+  rooms: wholeNumber.min(1).max(LIMITS.maxRooms),
+  floor: wholeNumber
+    .min(LIMITS.lowestFloor)
+    .max(LIMITS.highestFloor)
+    .invalid(0)
+    .messages({
+      'any.invalid':
+        '{#label} must be 1 for the ground floor, or negative below it',
+    }),
+  builtYear: wholeNumber.min(LIMITS.firstBuiltYear).max(LAST_BUILT_YEAR),
+  address: text.max(LIMITS.address),
+  regionCode: districtOrNeighbourhood,
+  lat: Joi.number().min(KOREA_BOX.south).max(KOREA_BOX.north),
+  lng: Joi.number().min(KOREA_BOX.west).max(KOREA_BOX.east),
+  themes: Joi.array()
+    .items(Joi.string().valid(...THEMES))
+    .max(THEMES.length),
+  description: text.max(LIMITS.description),
+  photoPaths: photoPathsSchema,
+} satisfies Record<keyof ListingFacts, Joi.Schema>;
+
+export const FACT_NAMES = Object.keys(FACTS) as (keyof ListingFacts)[];
+
+const blank = Joi.string().trim().valid('', null);
+
+function optional(
+  rule: Joi.Schema,
+  fallback: Parameters<Joi.Schema['default']>[0] = null,
+): Joi.Schema {
+  return rule.empty(blank).default(fallback);
+}
+
+function unlessDraft(
+  rule: Joi.Schema,
+  published: Joi.Schema = Joi.required(),
+): Joi.Schema {
+  return rule.when('status', { is: 'draft', otherwise: published });
+}
+
+function priceOf(field: PriceField): Joi.Schema {
+  const dealTypes = LISTING_DEAL_TYPES.filter((dealType) =>
+    PRICES_OF[dealType].includes(field),
+  );
+  return optional(price).when('dealType', {
+    is: Joi.valid(...dealTypes).required(),
+    then: unlessDraft(Joi.any()),
+    // A price left over from another deal type is dropped.
+    otherwise: Joi.any().empty(Joi.any()),
+  });
+}
+
+// Valuation needs a neighbourhood, which the address may name when the code does not.
+function narrowestRegion({ regionCode, address }: ListingFacts): string | null {
+  if (!regionCode || neighbourhoodNameOf(regionCode)) return regionCode;
+  const named = regionCodeOfAddress(address ?? '');
+  return named?.startsWith(regionCode) ? named : regionCode;
+}
+
+/** The one set of rules for the form and the server. Only a draft may be incomplete. */
+export const listingSchema = Joi.object<ValidListing>({
+  status: Joi.string().valid('draft', 'active', 'closed').default('active'),
+  dealType: unlessDraft(optional(FACTS.dealType, 'sale')),
+  title: optional(FACTS.title),
+  isNewBuild: optional(FACTS.isNewBuild, false),
+  isDirectDeal: optional(FACTS.isDirectDeal, false),
+  salePrice: priceOf('salePrice'),
+  deposit: priceOf('deposit'),
+  monthlyRent: priceOf('monthlyRent'),
+  moveInCost: optional(FACTS.moveInCost),
+  areaM2: unlessDraft(optional(FACTS.areaM2)),
+  rooms: unlessDraft(optional(FACTS.rooms)),
+  floor: unlessDraft(optional(FACTS.floor)),
+  builtYear: optional(FACTS.builtYear),
+  address: unlessDraft(optional(FACTS.address)),
+  regionCode: unlessDraft(optional(FACTS.regionCode)),
+  lat: unlessDraft(optional(FACTS.lat)),
+  lng: unlessDraft(optional(FACTS.lng)),
+  themes: optional(FACTS.themes, []),
+  description: optional(FACTS.description, ''),
+  photoPaths: unlessDraft(
+    optional(FACTS.photoPaths, []),
+    Joi.array().min(1).required(),
+  ),
+})
+  .required()
+  .custom((listing: ValidListing): ValidListing => ({
+    ...listing,
+    isNewBuild: listing.isNewBuild || listing.dealType === 'presale',
+    regionCode: narrowestRegion(listing),
+    themes: themesOf(listing),
+  }));
+
+export const newListingSchema = listingSchema.fork('status', (status) =>
+  status.valid(Joi.override, 'draft', 'active'),
+);
+
+/** Each field alone. The listing that results is then checked whole by `listingSchema`. */
+export const listingChangesSchema = Joi.object<ListingChanges>(FACTS)
+  .fork(FACT_NAMES, (rule) => rule.allow(null, ''))
+  .keys({ status: Joi.string().valid('draft', 'active', 'closed') })
+  .required();

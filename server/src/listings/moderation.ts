@@ -1,0 +1,62 @@
+import type { Writer } from '../db/store';
+import { markChanged } from './revisions';
+
+export async function hideListing(
+  tx: Writer,
+  id: string,
+  now: Date,
+): Promise<void> {
+  await tx
+    .updateTable('listings')
+    .set({ status: 'hidden', updated_at: now.toISOString() })
+    .where('id', '=', id)
+    .where('status', 'in', ['active', 'closed'])
+    .execute();
+  await markChanged(tx, [id]);
+}
+
+/** Lifts a hiding. The listing is active again, or closed if its owner has closed it. */
+export async function restoreListing(
+  tx: Writer,
+  id: string,
+  now: Date,
+): Promise<void> {
+  await tx
+    .updateTable('listings')
+    .set(({ ref }) => ({
+      status: ref('chosen_status'),
+      updated_at: now.toISOString(),
+    }))
+    .where('id', '=', id)
+    .where('status', '=', 'hidden')
+    .execute();
+  await markChanged(tx, [id]);
+}
+
+export async function setReportCount(
+  tx: Writer,
+  id: string,
+  count: number,
+): Promise<void> {
+  await tx
+    .updateTable('listings')
+    .set({ report_count: count })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Call it before deleting a user: the cascade alone would leave their pins on the map. */
+export async function eraseListingsOf(
+  tx: Writer,
+  userId: string,
+): Promise<void> {
+  const erased = await tx
+    .deleteFrom('listings')
+    .where('owner_id', '=', userId)
+    .returning('id')
+    .execute();
+  await markChanged(
+    tx,
+    erased.map(({ id }) => id),
+  );
+}

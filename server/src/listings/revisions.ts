@@ -1,0 +1,26 @@
+import type { Reader, Writer } from '../db/store';
+
+export async function latestRevision(db: Reader): Promise<number> {
+  const { revision } = await db
+    .selectFrom('listing_revisions')
+    .select(({ fn }) => fn.max<number | null>('revision').as('revision'))
+    .executeTakeFirstOrThrow();
+  return revision ?? 0;
+}
+
+/** Call it in the transaction that changes or removes listings, so that every server's catalogue follows. */
+export async function markChanged(
+  tx: Writer,
+  ids: readonly string[],
+): Promise<void> {
+  const revision = (await latestRevision(tx)) + 1;
+  for (const id of ids) {
+    await tx
+      .insertInto('listing_revisions')
+      .values({ listing_id: id, revision })
+      .onConflict((conflict) =>
+        conflict.column('listing_id').doUpdateSet({ revision }),
+      )
+      .execute();
+  }
+}

@@ -1,0 +1,3 @@
+export { eraseMediaOf } from './files';
+export { storePhoto, sweepMedia } from './uploads';
+export { attachReportPhotos, setListingPhotos } from './uses';
