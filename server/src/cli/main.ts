@@ -33,6 +33,18 @@ program
     (await import('./moderator')).runModerator(action, address.join(' ')),
   );
 
+program
+  .command('backup')
+  .description('save the store and its photos to one file, also while serving')
+  .argument('<file>', 'the file to create')
+  .action(async (file: string) => (await import('./backup')).runBackup(file));
+
+program
+  .command('restore')
+  .description('fill an empty store, embedded or PostgreSQL, from a backup')
+  .argument('<file>', 'a file made by villa backup')
+  .action(async (file: string) => (await import('./backup')).runRestore(file));
+
 try {
   await program.parseAsync();
 } catch (error) {

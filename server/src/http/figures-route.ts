@@ -15,6 +15,8 @@ interface FiguresRoute<Query> {
   query: Joi.ObjectSchema<Query>;
   /** Sees one snapshot of the store, and may depend only on it, the query and today's date. */
   answer(query: Query, db: Reader): Promise<unknown>;
+  /** False for a slow answer that must not hold up other reads, and that needs no single snapshot. */
+  snapshot?: false;
 }
 
 interface Answer {
@@ -60,7 +62,13 @@ export function addFiguresRoute<Query>(
       let answer = answers.get(key);
       if (!answer) {
         const query = validated(route.query, request.query);
-        answer = serialise(await store.read((db) => route.answer(query, db)));
+        const compute = (db: Reader): Promise<unknown> =>
+          route.answer(query, db);
+        answer = serialise(
+          await (route.snapshot === false
+            ? compute(store.db)
+            : store.read(compute)),
+        );
         answers.set(key, answer);
       }
       void reply.headers({
