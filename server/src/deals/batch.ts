@@ -30,3 +30,5 @@ export interface BatchFilter {
   from: Month;
   to: Month;
 }
+
+export type BatchKey = Pick<DealBatch, 'dealType' | 'districtCode' | 'month'>;

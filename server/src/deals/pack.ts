@@ -1,0 +1,96 @@
+import type { Deal } from '@villa/domain/deals';
+import type { BatchKey, DealBatch } from './batch';
+import {
+  BYTES_PER_DEAL,
+  LIST_SEPARATOR,
+  StoredBatch,
+  type BatchRow,
+} from './stored-batch';
+
+function compareText(a: string, b: string): number {
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
+}
+
+/** Orders deals of one batch by all but their lot and building, whose spelling varies between sources. */
+export function compareFacts(a: Deal, b: Deal): number {
+  return (
+    a.price - b.price ||
+    a.areaM2 - b.areaM2 ||
+    a.day - b.day ||
+    a.floor - b.floor ||
+    a.builtYear - b.builtYear ||
+    a.flags - b.flags ||
+    compareText(a.neighbourhood, b.neighbourhood)
+  );
+}
+
+/** The order within a batch. It is total, so the same deals are stored alike however they came. */
+export function compareDeals(a: Deal, b: Deal): number {
+  return (
+    compareFacts(a, b) ||
+    compareText(a.lot, b.lot) ||
+    compareText(a.building, b.building)
+  );
+}
+
+export function packDeals(key: BatchKey, deals: readonly Deal[]): BatchRow {
+  const row: BatchRow = {
+    deal_type: key.dealType,
+    district_code: key.districtCode,
+    month: key.month,
+    neighbourhoods: '',
+    numbers: Buffer.alloc(deals.length * BYTES_PER_DEAL),
+    lots: deals.map(({ lot }) => lot).join(LIST_SEPARATOR),
+    buildings: deals.map(({ building }) => building).join(LIST_SEPARATOR),
+  };
+  const columns = new StoredBatch(row);
+  const indexes = new Map<string, number>();
+  deals.forEach((deal, at) => {
+    const index = indexes.get(deal.neighbourhood) ?? indexes.size;
+    if (index === indexes.size) indexes.set(deal.neighbourhood, index);
+    columns.price[at] = deal.price;
+    columns.areaM2[at] = deal.areaM2;
+    columns.builtYear[at] = deal.builtYear;
+    columns.floor[at] = deal.floor;
+    columns.neighbourhoodIndex[at] = index;
+    columns.day[at] = deal.day;
+    columns.flags[at] = deal.flags;
+  });
+  row.neighbourhoods = [...indexes.keys()].join(LIST_SEPARATOR);
+  return row;
+}
+
+/** The batch of deals that share a type, district and month, in the order given. */
+export function batchOf(deals: readonly Deal[]): DealBatch {
+  const [first] = deals;
+  if (!first)
+    throw new RangeError(
+      'A batch takes its type, district and month from its first deal.',
+    );
+  return new StoredBatch(packDeals(first, deals));
+}
+
+export function dealAt(batch: DealBatch, index: number): Deal {
+  return {
+    dealType: batch.dealType,
+    districtCode: batch.districtCode,
+    neighbourhood:
+      batch.neighbourhoods[batch.neighbourhoodIndex[index] ?? 0] ?? '',
+    lot: batch.lots[index] ?? '',
+    building: batch.buildings[index] ?? '',
+    month: batch.month,
+    day: batch.day[index] ?? 0,
+    price: batch.price[index] ?? 0,
+    areaM2: batch.areaM2[index] ?? 0,
+    floor: batch.floor[index] ?? 0,
+    builtYear: batch.builtYear[index] ?? 0,
+    flags: batch.flags[index] ?? 0,
+  };
+}
+
+export function dealsOf(batch: DealBatch): Deal[] {
+  return Array.from({ length: batch.count }, (_, index) =>
+    dealAt(batch, index),
+  );
+}

@@ -1,0 +1,63 @@
+import type { Deal, DealType } from '@villa/domain/deals';
+import type { Month } from '@villa/domain/months';
+import { insertRows } from '../db/insert-rows';
+import type { Reader, Writer } from '../db/store';
+import type { BatchFilter, DealBatch } from './batch';
+import { packDeals } from './pack';
+import { StoredBatch } from './stored-batch';
+
+const TEXT_COLUMNS = ['lots', 'buildings'] as const;
+
+export interface BatchOptions {
+  /** Text that the caller will not touch. Leaving it out makes the read about twice as fast. */
+  omit?: readonly (typeof TEXT_COLUMNS)[number][];
+}
+
+export const NUMBERS_ONLY: BatchOptions = { omit: TEXT_COLUMNS };
+
+/** By district, oldest month first. Cancelled and public-body deals are included, with their flags. */
+export async function readBatches(
+  db: Reader,
+  { dealType, districtCodes, from, to }: BatchFilter,
+  { omit = [] }: BatchOptions = {},
+): Promise<DealBatch[]> {
+  if (districtCodes.length === 0) return [];
+  const rows = await db
+    .selectFrom('deal_batches')
+    .select([
+      'deal_type',
+      'district_code',
+      'month',
+      'neighbourhoods',
+      'numbers',
+    ])
+    .select(TEXT_COLUMNS.filter((column) => !omit.includes(column)))
+    .where('deal_type', '=', dealType)
+    .where('district_code', 'in', districtCodes)
+    .where('month', '>=', from)
+    .where('month', '<=', to)
+    .orderBy('district_code')
+    .orderBy('month')
+    .execute();
+  return rows.map((row) => new StoredBatch(row));
+}
+
+/** Puts these deals in the place of all that each district holds for the month. */
+export async function replaceBatches(
+  tx: Writer,
+  dealType: DealType,
+  month: Month,
+  dealsByDistrict: ReadonlyMap<string, readonly Deal[]>,
+): Promise<DealBatch[]> {
+  await tx
+    .deleteFrom('deal_batches')
+    .where('deal_type', '=', dealType)
+    .where('district_code', 'in', [...dealsByDistrict.keys()])
+    .where('month', '=', month)
+    .execute();
+  const rows = [...dealsByDistrict].map(([districtCode, deals]) =>
+    packDeals({ dealType, districtCode, month }, deals),
+  );
+  await insertRows(tx, 'deal_batches', rows);
+  return rows.map((row) => new StoredBatch(row));
+}

@@ -1,0 +1,48 @@
+import { DealFlag, type Deal, type DealType } from '@villa/domain/deals';
+import type { Month } from '@villa/domain/months';
+import { daysBetween, type Days } from '../statistics';
+
+/** Blank, 신규 and 갱신, as `Deal.flags` holds them. Receipts are stored in this order. Sales are all blank. */
+export const CONTRACT_KINDS: readonly number[] = [
+  0,
+  DealFlag.newLease,
+  DealFlag.renewal,
+];
+
+/** The part of each district's month that a source speaks for. */
+export interface Cover {
+  days: Days;
+  kinds: readonly number[];
+  /** Null for the whole district. */
+  neighbourhood: string | null;
+}
+
+/** What one source holds for one month. */
+export interface SourceMonth {
+  dealType: DealType;
+  month: Month;
+  cover: Cover;
+  /** Each district that it covers. The list is empty where all its rows were skipped. */
+  districts: Map<string, Deal[]>;
+  /** The provinces, or the whole country, for which a download of part of the month was asked. */
+  askedAreas: readonly string[];
+}
+
+export function contractKindOf(flags: number): number {
+  return flags & (DealFlag.newLease | DealFlag.renewal);
+}
+
+export function hasDay(days: Days, day: number): boolean {
+  return (days & daysBetween(day, day)) !== 0;
+}
+
+export function isCovered(
+  deal: Deal,
+  { days, kinds, neighbourhood }: Cover,
+): boolean {
+  return (
+    hasDay(days, deal.day) &&
+    kinds.includes(contractKindOf(deal.flags)) &&
+    (neighbourhood === null || neighbourhood === deal.neighbourhood)
+  );
+}

@@ -1,0 +1,2 @@
+export { CONTRACT_KINDS, type SourceMonth } from './cover';
+export { storeSource } from './store-source';

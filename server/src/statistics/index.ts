@@ -1,0 +1,17 @@
+export { type Coverage, readCoverage } from './coverage';
+export {
+  type DealCounts,
+  type DistrictMonth,
+  readDistrictMonths,
+} from './deal-counts';
+export { type PriceStat, readPriceStats } from './price-stats';
+export {
+  type Days,
+  type MonthReceipt,
+  WHOLE_COUNTRY,
+  allDays,
+  daysBetween,
+  readReceipt,
+  writeReceipt,
+} from './receipts';
+export { updateStatistics } from './update';
