@@ -1,0 +1,31 @@
+export { cheapest, groupBy } from './collections';
+export {
+  type ReferenceReport,
+  importReference,
+  isReferenceHeader,
+} from './import-reference';
+export { searchKey, stationName } from './names';
+export type { Link, Network } from './network/build-network';
+export type { Service } from './network/line-table';
+export { serviceOf } from './network/lines';
+export { loadNetwork, neighbourhoodCentres } from './network/load-network';
+export { metroAreaOfRegion } from './network/metro-areas';
+export {
+  type ServingLine,
+  linesByNeighbourhood,
+  linesServingPoint,
+  nearestStations,
+} from './network/serving';
+export type { ReferenceTable } from './readers/read-rows';
+export {
+  type PointKind,
+  type ReferenceCounts,
+  isCovered,
+  referenceCounts,
+} from './store/coverage';
+export {
+  type MapPoint,
+  nearestPoints,
+  pointsIn,
+  pointsNamed,
+} from './store/find-points';

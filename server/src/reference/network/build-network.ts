@@ -1,0 +1,103 @@
+import type { Line, Station } from '@villa/domain/api/nearby';
+import { type LatLng, metresBetween } from '@villa/domain/distance';
+import {
+  nearestDistrict,
+  neighbourhoodNameOf,
+  romaniseName,
+} from '@villa/domain/regions';
+import { cheapest, groupBy } from '../collections';
+import { medianPosition } from '../median-position';
+import type { MendedStops } from './mend-stops';
+import type { Stop } from './stops';
+
+/** Two stations next to each other on a line. Each pair is listed both ways. */
+export interface Link {
+  line: Line;
+  from: Station;
+  to: Station;
+}
+
+export interface Network {
+  lines: Line[];
+  /** Merged across lines. */
+  stations: Station[];
+  /** By line key, in running order. */
+  stationsByLine: ReadonlyMap<string, Station[]>;
+  /** Empty until the order of stops is imported. */
+  links: Link[];
+}
+
+type CentresByDistrict = Map<string, [code: string, centre: LatLng][]>;
+
+const MAX_GUESS_METRES = 1500;
+
+/** A third of the stations have only a road address, and take the nearest neighbourhood of their district. */
+function regionOf(
+  stops: Stop[],
+  position: LatLng,
+  centres: CentresByDistrict,
+): string {
+  const codes = stops.flatMap((stop) => stop.regionCode ?? []);
+  const stated = codes.find((code) => neighbourhoodNameOf(code) !== null);
+  if (stated) return stated;
+  const districtCode = codes[0] ?? nearestDistrict(position).code;
+  const nearest = cheapest(centres.get(districtCode) ?? [], ([, centre]) =>
+    metresBetween(position, centre),
+  );
+  return nearest && metresBetween(position, nearest[1]) <= MAX_GUESS_METRES
+    ? nearest[0]
+    : districtCode;
+}
+
+function toStation(
+  id: string,
+  stops: Stop[],
+  centres: CentresByDistrict,
+): Station {
+  const position = medianPosition(stops.flatMap((stop) => stop.position ?? []));
+  const name = stops[0]?.name ?? '';
+  return {
+    id,
+    name,
+    nameEn: stops.find((stop) => stop.nameEn)?.nameEn ?? romaniseName(name),
+    lines: [...new Set(stops.map((stop) => stop.line.key))],
+    regionCode: regionOf(stops, position, centres),
+    ...position,
+  };
+}
+
+/** A stop that could not be placed is left out. */
+export function buildNetwork(
+  { byLine, all }: MendedStops,
+  centres: ReadonlyMap<string, LatLng>,
+): Network {
+  const centresByDistrict = groupBy(centres, ([code]) => code.slice(0, 5));
+  const placed = groupBy(
+    all.filter((stop) => stop.position),
+    (stop) => stop.stationKey,
+  );
+  const stations = new Map(
+    [...placed].map(([id, stops]) => [
+      id,
+      toStation(id, stops, centresByDistrict),
+    ]),
+  );
+  const stationsAt = (stops: Stop[]): Station[] =>
+    stops.flatMap((stop) => stations.get(stop.stationKey) ?? []);
+  return {
+    lines: [...byLine.keys()],
+    stations: [...stations.values()],
+    stationsByLine: new Map(
+      [...byLine].map(([line, stops]) => [line.key, stationsAt(stops)]),
+    ),
+    links: all.flatMap((stop) =>
+      stationsAt([stop]).flatMap((from) =>
+        stationsAt(stop.neighbours).map((to) => ({
+          line: stop.line,
+          from,
+          to,
+        })),
+      ),
+    ),
+  };
+}

@@ -1,0 +1,62 @@
+import type { Line } from '@villa/domain/api/nearby';
+import { groupBy } from '../collections';
+import { contradictsAddress } from '../plausibility';
+import type { StationRow, StopOrderRow } from '../tables';
+import { inRunningOrder, linkListedStops, linkUnlistedStops } from './links';
+import { mendSlidPositions } from './slid-positions';
+import { type Stop, metresApart, stopsByLine } from './stops';
+import {
+  clearWrongPositions,
+  estimateMissingPositions,
+} from './wrong-positions';
+
+const INTERCHANGE_METRES = 1500;
+
+export interface MendedStops {
+  /** In running order. */
+  byLine: Map<Line, Stop[]>;
+  all: Stop[];
+  slid: Stop[];
+  estimated: Stop[];
+  fitted: Stop[];
+}
+
+/** Stops of one name that lie too far apart to change between are separate stations. */
+function separateNamesakes(sameName: Stop[]): void {
+  const [first, ...others] = sameName.filter((stop) => stop.position);
+  for (const stop of others) {
+    if (first && metresApart(first, stop) > INTERCHANGE_METRES)
+      stop.stationKey = `${stop.line.key}-${stop.name}`;
+  }
+}
+
+/** Turns the rows of both files into linked stops, with the station file's wrong positions mended. */
+export function mendStops(
+  stationRows: readonly StationRow[],
+  orderRows: readonly StopOrderRow[],
+): MendedStops {
+  const byLine = stopsByLine(stationRows, orderRows);
+  const all = [...byLine.values()].flat();
+  const byStation = groupBy(all, (stop) => stop.stationKey);
+  const partnersOf = (stop: Stop): Stop[] =>
+    byStation.get(stop.stationKey)?.filter((other) => other !== stop) ?? [];
+
+  const slid = [...byLine.values()].flatMap((stops) =>
+    mendSlidPositions(stops, partnersOf),
+  );
+  for (const stop of all) {
+    if (
+      stop.position &&
+      stop.regionCode &&
+      contradictsAddress(stop.position, stop.regionCode)
+    )
+      stop.position = null;
+  }
+  for (const [line, stops] of byLine) linkListedStops(line.key, stops);
+  clearWrongPositions(all);
+  const estimated = estimateMissingPositions(all, partnersOf);
+  const fitted = [...byLine.values()].flatMap(linkUnlistedStops);
+  byStation.forEach(separateNamesakes);
+  for (const [line, stops] of byLine) byLine.set(line, inRunningOrder(stops));
+  return { byLine, all, slid, estimated, fitted };
+}

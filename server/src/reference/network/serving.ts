@@ -1,0 +1,76 @@
+import type { Nearby, Station } from '@villa/domain/api/nearby';
+import {
+  type LatLng,
+  nearestFirst,
+  walkingMinutes,
+} from '@villa/domain/distance';
+import type { Month } from '@villa/domain/months';
+import { neighbourhoodNameOf } from '@villa/domain/regions';
+import { perFiguresVersion } from '../../db/figures-version';
+import { groupBy } from '../collections';
+import type { Network } from './build-network';
+import { loadStops, neighbourhoodCentres } from './load-network';
+
+export const SERVING_METRES = 1000;
+
+export interface ServingLine {
+  lineKey: string;
+  /** When the first station that serves the neighbourhood opened; null where the file gives no date. */
+  since: Month | null;
+}
+
+/** By neighbourhood code: the lines with a station addressed there, or within 1 km of its centre. */
+export const linesByNeighbourhood = perFiguresVersion(
+  async (db): Promise<ReadonlyMap<string, ServingLine[]>> => {
+    const { all } = await loadStops(db);
+    const centres = [...(await neighbourhoodCentres(db))].map(
+      ([code, centre]) => ({ code, ...centre }),
+    );
+    const served = all.flatMap((stop) => {
+      const codes = stop.position
+        ? nearestFirst(centres, stop.position, SERVING_METRES).map(
+            ({ code }) => code,
+          )
+        : [];
+      if (stop.regionCode && neighbourhoodNameOf(stop.regionCode))
+        codes.push(stop.regionCode);
+      return codes.map((code) => ({ code, stop }));
+    });
+    return new Map(
+      [...groupBy(served, ({ code }) => code)].map(([code, stops]) => [
+        code,
+        [...groupBy(stops, ({ stop }) => stop.line.key)].map(
+          ([lineKey, onLine]) => ({
+            lineKey,
+            since:
+              onLine.map(({ stop }) => stop.openedMonth ?? '').sort()[0] ||
+              null,
+          }),
+        ),
+      ]),
+    );
+  },
+);
+
+/** Every station within `limitMetres`, nearest first. */
+export function nearestStations(
+  network: Network,
+  point: LatLng,
+  limitMetres: number,
+): Nearby<Station>[] {
+  return nearestFirst(network.stations, point, limitMetres).map((station) => ({
+    ...station,
+    walkingMinutes: walkingMinutes(station.metres),
+  }));
+}
+
+/** The keys of the lines with a station within 1 km. */
+export function linesServingPoint(network: Network, point: LatLng): string[] {
+  return [
+    ...new Set(
+      nearestStations(network, point, SERVING_METRES).flatMap(
+        ({ lines }) => lines,
+      ),
+    ),
+  ];
+}

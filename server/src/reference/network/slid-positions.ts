@@ -1,0 +1,92 @@
+// The national file has runs of rows whose positions belong to the stop a few rows on, as happens
+// when one column of a spreadsheet is sorted alone. Interchanges give such a run away.
+import { cheapest } from '../collections';
+import { type Stop, metresApart } from './stops';
+
+const SAME_STATION_METRES = 450;
+const MIN_WITNESSES = 3;
+const MAX_SLIDE = 10;
+const SLIDES = Array.from({ length: MAX_SLIDE }, (_, index) => [
+  index + 1,
+  -index - 1,
+]).flat();
+
+type PartnersOf = (stop: Stop) => Stop[];
+
+function isAt(stop: Stop | undefined, partners: Stop[]): boolean {
+  return (
+    stop !== undefined &&
+    partners.some((partner) => metresApart(stop, partner) < SAME_STATION_METRES)
+  );
+}
+
+/** The stop to take a position from, for each stop of the line, once the run is turned back. */
+function turned(
+  stops: Stop[],
+  first: number,
+  last: number,
+  slide: number,
+): Stop[] {
+  const run = stops.slice(first, last + 1);
+  return [
+    ...stops.slice(0, first),
+    ...run.slice(slide),
+    ...run.slice(0, slide),
+    ...stops.slice(last + 1),
+  ];
+}
+
+function trackLength(stops: Stop[]): number {
+  const placed = stops.filter((stop) => stop.position);
+  return placed.reduce(
+    (total, stop, index) =>
+      total + metresApart(stop, placed[index - 1] ?? stop),
+    0,
+  );
+}
+
+function findDonors(stops: Stop[], partnersOf: PartnersOf): Stop[] | undefined {
+  const misplaced = [...stops.entries()].filter(
+    ([, stop]) => !isAt(stop, partnersOf(stop)),
+  );
+  for (const slide of SLIDES) {
+    const witnesses = misplaced.filter(([index, stop]) =>
+      isAt(stops[index + slide], partnersOf(stop)),
+    );
+    if (witnesses.length < MIN_WITNESSES) continue;
+    const touched = witnesses.flatMap(([index]) => [index, index + slide]);
+    const firsts = [...stops.keys()].slice(0, Math.min(...touched) + 1);
+    const lasts = [...stops.keys()].slice(Math.max(...touched));
+    const best = cheapest(
+      firsts.flatMap((first) =>
+        lasts.map((last) => turned(stops, first, last, slide)),
+      ),
+      trackLength,
+    );
+    if (best && trackLength(best) < trackLength(stops)) return best;
+  }
+  return undefined;
+}
+
+/** Moves a slid run's positions back, and its addresses too if they slid along. Returns the stops moved. */
+export function mendSlidPositions(
+  stops: Stop[],
+  partnersOf: PartnersOf,
+): Stop[] {
+  const donors = findDonors(stops, partnersOf);
+  if (!donors) return [];
+  const districtsAgreeing = (sources: Stop[]): number =>
+    stops.filter((stop, index) =>
+      partnersOf(stop).some(
+        ({ regionCode }) =>
+          regionCode &&
+          sources[index]?.regionCode?.startsWith(regionCode.slice(0, 5)),
+      ),
+    ).length;
+  const addressesSlid = districtsAgreeing(donors) > districtsAgreeing(stops);
+  const mended = donors.map(({ position, regionCode }) =>
+    addressesSlid ? { position, regionCode } : { position },
+  );
+  stops.forEach((stop, index) => Object.assign(stop, mended[index]));
+  return stops.filter((stop, index) => stop !== donors[index]);
+}

@@ -1,0 +1,83 @@
+import type { LatLng } from '@villa/domain/distance';
+import { cheapest } from '../collections';
+import { medianPosition } from '../median-position';
+import { type Stop, metresApart } from './stops';
+
+const COPIED_METRES = 60;
+const MIN_SPIKE_METRES = 2500;
+const MIN_END_SPIKE_METRES = 10_000;
+
+function gapsAround(stop: Stop): number[] {
+  return stop.neighbours
+    .map((other) => metresApart(stop, other))
+    .filter(Number.isFinite);
+}
+
+/** How far a stop lies off its line, or 0 when it fits. */
+function spikeMetres(stop: Stop): number {
+  const [a, b] = stop.neighbours.filter((other) => other.position);
+  if (!stop.position || !a) return 0;
+  const nearest = Math.min(...gapsAround(stop));
+  const limit = b
+    ? Math.max(MIN_SPIKE_METRES, 1.5 * metresApart(a, b))
+    : Math.max(MIN_END_SPIKE_METRES, 4 * Math.min(...gapsAround(a)));
+  return nearest > limit ? nearest : 0;
+}
+
+/** Clears positions that lie far off their line, or that were copied from another station's row. */
+export function clearWrongPositions(stops: Stop[]): void {
+  for (;;) {
+    const worst = cheapest(stops, (stop) => -spikeMetres(stop));
+    if (!worst || spikeMetres(worst) === 0) break;
+    worst.position = null;
+  }
+  const linked = stops.filter(
+    (stop) => stop.position && stop.neighbours.length > 0,
+  );
+  for (const here of linked) {
+    const twin = linked.find(
+      (other) =>
+        other.stationKey !== here.stationKey &&
+        // A cheap test first, since this compares every pair.
+        Math.abs((other.position?.lat ?? 0) - (here.position?.lat ?? 0)) <
+          0.001 &&
+        metresApart(here, other) < COPIED_METRES,
+    );
+    const copy =
+      twin &&
+      cheapest([here, twin], (stop) => -Math.max(0, ...gapsAround(stop)));
+    if (copy) copy.position = null;
+  }
+}
+
+function positionsOf(stops: Stop[]): LatLng[] {
+  return stops.flatMap(({ position }) => position ?? []);
+}
+
+function estimatePosition(stop: Stop, partners: Stop[]): LatLng | null {
+  const shared = positionsOf(partners);
+  if (shared.length > 0) return medianPosition(shared);
+  const around = positionsOf(stop.neighbours);
+  if (around.length > 1) return medianPosition(around);
+  // Beyond the last placed stop, by as much again as the stop before it.
+  const [last] = around;
+  const [previous] = positionsOf(
+    stop.neighbours
+      .filter((other) => other.position)
+      .flatMap((other) => other.neighbours),
+  );
+  return last && previous
+    ? { lat: 2 * last.lat - previous.lat, lng: 2 * last.lng - previous.lng }
+    : null;
+}
+
+/** Places stops without a position by the same station on another line, or by their neighbours. Returns those placed. */
+export function estimateMissingPositions(
+  stops: Stop[],
+  partnersOf: (stop: Stop) => Stop[],
+): Stop[] {
+  const missing = stops.filter((stop) => !stop.position);
+  for (const stop of missing)
+    stop.position = estimatePosition(stop, partnersOf(stop));
+  return missing.filter((stop) => stop.position);
+}

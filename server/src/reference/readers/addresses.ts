@@ -1,0 +1,15 @@
+import {
+  neighbourhoodNameOf,
+  regionCodeOfAddress,
+} from '@villa/domain/regions';
+
+/** The narrowest region that any of a row's addresses names. */
+export function narrowestRegion(addresses: readonly string[]): string | null {
+  let district: string | null = null;
+  for (const address of addresses) {
+    const code = regionCodeOfAddress(address);
+    if (code !== null && neighbourhoodNameOf(code) !== null) return code;
+    district ??= code;
+  }
+  return district;
+}
