@@ -1,5 +1,5 @@
 import { readDistrict } from './district-spellings';
-import { settleAddress, settleDistrict } from './succession';
+import { settleAddress, settleDistrict, successorsOf } from './succession';
 import { neighbourhoodCode } from './tree';
 import type { ResolvedAddress } from './types';
 
@@ -13,6 +13,14 @@ function wordsOf(text: string): string[] {
     .normalize('NFC')
     .split(/[\s,\u200b]+/)
     .filter(Boolean);
+}
+
+/** 화곡동 for the administrative 화곡1동, and 봉래동2가 for 봉래동 2가. */
+function withLegalDongs(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/([가-힣]{2})\d{1,2}동/g, '$1동')
+    .replace(/([동로]) (\d가)(?![가-힣])/g, '$1$2');
 }
 
 function settleWords(
@@ -47,13 +55,14 @@ export function resolveFeedAddress(
  * A road address gives its 동 in brackets, if at all.
  */
 export function regionCodeOfAddress(text: string): string | null {
-  const [street = '', bracketed = ''] = text.split(/[()]/);
+  const [street = '', bracketed = ''] = withLegalDongs(text).split(/[()]/);
   const district = readDistrict(wordsOf(street));
   if (!district) return null;
   const address =
     settleWords(district.code, district.rest) ??
     settleWords(district.code, wordsOf(bracketed));
-  return address
-    ? neighbourhoodCode(address.districtCode, address.neighbourhood)
-    : settleDistrict(district.code, null);
+  if (!address) return settleDistrict(district.code, null);
+  const code = neighbourhoodCode(address.districtCode, address.neighbourhood);
+  // A dissolved 읍 without its 리 could be any of several 동.
+  return successorsOf(code).length > 0 ? address.districtCode : code;
 }

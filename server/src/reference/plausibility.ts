@@ -1,8 +1,6 @@
 import { type LatLng, metresBetween } from '@villa/domain/distance';
 import { findRegion, nearestDistrict } from '@villa/domain/regions';
 
-const SLACK_METRES = 15_000;
-
 /**
  * True when a position cannot be in the district of its address. Districts range from a few blocks
  * to chains of islands, so the measure is how much nearer another district's centre lies.
@@ -10,12 +8,13 @@ const SLACK_METRES = 15_000;
 export function contradictsAddress(
   position: LatLng,
   regionCode: string,
+  slackMetres: number,
 ): boolean {
   const district = findRegion(regionCode.slice(0, 5));
   const metres = district ? metresBetween(position, district) : 0;
-  if (metres <= SLACK_METRES) return false;
+  if (metres <= slackMetres) return false;
   return (
     metres >
-    2 * metresBetween(position, nearestDistrict(position)) + SLACK_METRES
+    2 * metresBetween(position, nearestDistrict(position)) + slackMetres
   );
 }

@@ -166,7 +166,13 @@ export const PREVIOUS_STOPS: Readonly<
   Record<string, Readonly<Record<string, string | null>>>
 > = {
   'seoul-1': { 관악: '석수', 오산대: '세마' },
-  'seoul-2': { 신답: '용답', 한양대: '뚝섬' },
+  'seoul-2': {
+    신답: '용답',
+    용두: '신답',
+    신설동: '용두',
+    한양대: '뚝섬',
+    까치산: '신정네거리',
+  },
   'seoul-6': { 새절: '응암' },
   'seoul-gyeongui-jungang': { 신촌: '가좌' },
   'seoul-gtx-a': { 서울: null },

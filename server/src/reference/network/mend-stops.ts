@@ -6,10 +6,12 @@ import { inRunningOrder, linkListedStops, linkUnlistedStops } from './links';
 import { mendSlidPositions } from './slid-positions';
 import { type Stop, metresApart, stopsByLine } from './stops';
 import {
-  clearWrongPositions,
+  clearCopiedPositions,
+  clearPositionsOffTheLine,
   estimateMissingPositions,
 } from './wrong-positions';
 
+const ADDRESS_SLACK_METRES = 15_000;
 const INTERCHANGE_METRES = 1500;
 
 export interface MendedStops {
@@ -48,12 +50,13 @@ export function mendStops(
     if (
       stop.position &&
       stop.regionCode &&
-      contradictsAddress(stop.position, stop.regionCode)
+      contradictsAddress(stop.position, stop.regionCode, ADDRESS_SLACK_METRES)
     )
       stop.position = null;
   }
   for (const [line, stops] of byLine) linkListedStops(line.key, stops);
-  clearWrongPositions(all);
+  clearPositionsOffTheLine(all);
+  clearCopiedPositions(all, partnersOf);
   const estimated = estimateMissingPositions(all, partnersOf);
   const fitted = [...byLine.values()].flatMap(linkUnlistedStops);
   byStation.forEach(separateNamesakes);

@@ -1,24 +1,14 @@
 // The national file has runs of rows whose positions belong to the stop a few rows on, as happens
 // when one column of a spreadsheet is sorted alone. Interchanges give such a run away.
 import { cheapest } from '../collections';
-import { type Stop, metresApart } from './stops';
+import { type PartnersOf, type Stop, isAt, metresApart } from './stops';
 
-const SAME_STATION_METRES = 450;
 const MIN_WITNESSES = 3;
 const MAX_SLIDE = 10;
 const SLIDES = Array.from({ length: MAX_SLIDE }, (_, index) => [
   index + 1,
   -index - 1,
 ]).flat();
-
-type PartnersOf = (stop: Stop) => Stop[];
-
-function isAt(stop: Stop | undefined, partners: Stop[]): boolean {
-  return (
-    stop !== undefined &&
-    partners.some((partner) => metresApart(stop, partner) < SAME_STATION_METRES)
-  );
-}
 
 /** The stop to take a position from, for each stop of the line, once the run is turned back. */
 function turned(

@@ -7,6 +7,8 @@ import type { StationRow, StopOrderRow } from '../tables';
 import { NAMESAKES, SAME_STATIONS } from './line-table';
 import { compareLines, describeLine } from './lines';
 
+const SAME_STATION_METRES = 450;
+
 /** A station on one line. Building the network mends its position and links it to its neighbours. */
 export interface Stop {
   line: Line;
@@ -31,6 +33,16 @@ export function metresApart(
   return a.position && b.position
     ? metresBetween(a.position, b.position)
     : Infinity;
+}
+
+/** The same station on other lines. */
+export type PartnersOf = (stop: Stop) => Stop[];
+
+export function isAt(stop: Stop | undefined, partners: Stop[]): boolean {
+  return (
+    stop !== undefined &&
+    partners.some((partner) => metresApart(stop, partner) < SAME_STATION_METRES)
+  );
 }
 
 export function stopLabel({ name, line }: Stop): string {

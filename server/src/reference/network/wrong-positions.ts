@@ -1,10 +1,11 @@
 import type { LatLng } from '@villa/domain/distance';
 import { cheapest } from '../collections';
 import { medianPosition } from '../median-position';
-import { type Stop, metresApart } from './stops';
+import { type PartnersOf, type Stop, isAt, metresApart } from './stops';
 
 const COPIED_METRES = 60;
-const MIN_SPIKE_METRES = 2500;
+const MIN_GAP_METRES = 200;
+const MIN_SPIKE_METRES = 2000;
 const MIN_END_SPIKE_METRES = 10_000;
 
 function gapsAround(stop: Stop): number[] {
@@ -19,33 +20,44 @@ function spikeMetres(stop: Stop): number {
   if (!stop.position || !a) return 0;
   const nearest = Math.min(...gapsAround(stop));
   const limit = b
-    ? Math.max(MIN_SPIKE_METRES, 1.5 * metresApart(a, b))
+    ? Math.max(MIN_SPIKE_METRES, 1.4 * metresApart(a, b))
     : Math.max(MIN_END_SPIKE_METRES, 4 * Math.min(...gapsAround(a)));
   return nearest > limit ? nearest : 0;
 }
 
-/** Clears positions that lie far off their line, or that were copied from another station's row. */
-export function clearWrongPositions(stops: Stop[]): void {
+export function clearPositionsOffTheLine(stops: Stop[]): void {
   for (;;) {
     const worst = cheapest(stops, (stop) => -spikeMetres(stop));
-    if (!worst || spikeMetres(worst) === 0) break;
+    if (!worst || spikeMetres(worst) === 0) return;
     worst.position = null;
   }
+}
+
+function isOnTopOf(stop: Stop, other: Stop): boolean {
+  // A cheap test first, since every pair is compared.
+  if (Math.abs((stop.position?.lat ?? 0) - (other.position?.lat ?? 0)) > 0.002)
+    return false;
+  const limit = stop.neighbours.includes(other)
+    ? MIN_GAP_METRES
+    : COPIED_METRES;
+  return (
+    stop.stationKey !== other.stationKey && metresApart(stop, other) < limit
+  );
+}
+
+/** Of two stations in one spot, the copy is the one that no other line confirms, or else the further from its neighbours. */
+export function clearCopiedPositions(
+  stops: Stop[],
+  partnersOf: PartnersOf,
+): void {
   const linked = stops.filter(
     (stop) => stop.position && stop.neighbours.length > 0,
   );
-  for (const here of linked) {
-    const twin = linked.find(
-      (other) =>
-        other.stationKey !== here.stationKey &&
-        // A cheap test first, since this compares every pair.
-        Math.abs((other.position?.lat ?? 0) - (here.position?.lat ?? 0)) <
-          0.001 &&
-        metresApart(here, other) < COPIED_METRES,
-    );
-    const copy =
-      twin &&
-      cheapest([here, twin], (stop) => -Math.max(0, ...gapsAround(stop)));
+  const credit = (stop: Stop): number =>
+    isAt(stop, partnersOf(stop)) ? 0 : -Math.max(1, ...gapsAround(stop));
+  for (const stop of linked) {
+    const twin = linked.find((other) => isOnTopOf(stop, other));
+    const copy = twin && cheapest([stop, twin], credit);
     if (copy) copy.position = null;
   }
 }
@@ -74,7 +86,7 @@ function estimatePosition(stop: Stop, partners: Stop[]): LatLng | null {
 /** Places stops without a position by the same station on another line, or by their neighbours. Returns those placed. */
 export function estimateMissingPositions(
   stops: Stop[],
-  partnersOf: (stop: Stop) => Stop[],
+  partnersOf: PartnersOf,
 ): Stop[] {
   const missing = stops.filter((stop) => !stop.position);
   for (const stop of missing)

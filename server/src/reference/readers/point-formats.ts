@@ -11,6 +11,8 @@ type PointCell = (
   column: 'name' | 'lat' | 'lng' | 'lotAddress' | 'roadAddress',
 ) => string;
 
+/** Wide enough for a school on an outlying island. */
+const ADDRESS_SLACK_METRES = 30_000;
 const POSITION = { lat: ['위도'], lng: ['경도'] };
 const ADDRESSES = {
   lotAddress: ['소재지지번주소', '지번주소', '주소', 'address'],
@@ -33,7 +35,10 @@ function readPoint(
   if (!position) return { skip: 'no position in Korea' };
   const addresses = [cell('lotAddress'), cell('roadAddress')].filter(Boolean);
   const addressRegion = narrowestRegion(addresses);
-  if (addressRegion && contradictsAddress(position, addressRegion))
+  if (
+    addressRegion &&
+    contradictsAddress(position, addressRegion, ADDRESS_SLACK_METRES)
+  )
     return { skip: 'position far from its address' };
   const regionCode = addressRegion ?? nearestDistrict(position).code;
   return {
