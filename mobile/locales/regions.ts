@@ -1,5 +1,45 @@
 import type { Translation } from './translation';
 
-export const en = {};
+export const en = {
+  title: 'Choose a region',
+  search: 'Search for a place',
+  searchAll: 'Region, station, building or lot',
+  searchPlaces: 'Region or station',
+  provinces: 'Provinces',
+  wholeCountry: 'Whole country',
+  whole: 'All of {{region}}',
+  saved: 'Pinned and recent',
+  clearRecent: 'Clear recent',
+  pin: 'Pin {{region}}',
+  unpin: 'Unpin {{region}}',
+  formerly: 'formerly {{name}}',
+  holds: 'includes {{name}}',
+  lotAddress: '{{lot}}, {{place}}',
+  deals_one: '{{count}} deal',
+  deals_other: '{{count}} deals',
+  noNeighbourhoods: 'No neighbourhood here has a recorded deal yet.',
+  noMatch: 'Nothing by that name',
+  noMatchHint: 'Try a shorter name, such as hwagok, 화곡 or ㅎㄱㄷ.',
+};
 
-export const ko: Translation<typeof en> = {};
+export const ko: Translation<typeof en> = {
+  title: '지역 선택',
+  search: '지역 검색',
+  searchAll: '지역, 지하철역, 건물명, 지번',
+  searchPlaces: '지역 또는 지하철역',
+  provinces: '시·도',
+  wholeCountry: '전국',
+  whole: '{{region}} 전체',
+  saved: '즐겨찾기 · 최근 본 지역',
+  clearRecent: '최근 기록 삭제',
+  pin: '{{region}} 즐겨찾기',
+  unpin: '{{region}} 즐겨찾기 해제',
+  formerly: '옛 {{name}}',
+  holds: '{{name}} 포함',
+  lotAddress: '{{place}} {{lot}}',
+  deals_one: '{{count}}건',
+  deals_other: '{{count}}건',
+  noNeighbourhoods: '아직 실거래 기록이 있는 읍·면·동이 없습니다.',
+  noMatch: '검색 결과가 없습니다',
+  noMatchHint: '화곡, ㅎㄱㄷ처럼 짧게 입력해 보세요.',
+};

@@ -1,0 +1,27 @@
+import { regionLabel } from '@villa/domain/regions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
+import { useFormat } from '@/hooks/useFormat';
+import { togglePinnedRegion, useSavedRegions } from '@/stores/saved-regions';
+
+interface PinButtonProps extends Pick<IconButtonProps, 'variant'> {
+  code: string;
+}
+
+export function PinButton({ code, variant }: PinButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const isPinned = useSavedRegions(({ pinned }) => pinned.includes(code));
+  return (
+    <IconButton
+      icon={isPinned ? 'star' : 'star-outline'}
+      color={isPinned ? 'accent' : 'text'}
+      variant={variant}
+      label={t(isPinned ? 'regions.unpin' : 'regions.pin', {
+        region: regionLabel(code, language),
+      })}
+      onPress={() => togglePinnedRegion(code)}
+    />
+  );
+}

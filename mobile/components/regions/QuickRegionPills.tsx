@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Pill } from '@/components/ui/Pill';
+import type { QuickRegion } from '@/hooks/regions/useQuickRegions';
+import { useFormat } from '@/hooks/useFormat';
+import { distinctName } from '@/utils/region-names';
+
+interface QuickRegionPillsProps {
+  regions: readonly QuickRegion[];
+  onPick: (code: string) => void;
+  /** The region on screen: it gets no pill, but its namesakes are told apart from it. */
+  current?: string;
+}
+
+export function QuickRegionPills({
+  regions,
+  onPick,
+  current,
+}: QuickRegionPillsProps): ReactElement[] {
+  const { language } = useFormat();
+  const codes = [...regions.map(({ code }) => code), current ?? ''];
+  return regions
+    .filter(({ code }) => code !== current)
+    .map(({ code, pinned }) => (
+      <Pill
+        key={code}
+        icon={pinned ? 'star' : 'time-outline'}
+        label={distinctName(code, codes, language)}
+        onPress={() => onPick(code)}
+      />
+    ));
+}

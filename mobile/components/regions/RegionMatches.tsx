@@ -1,0 +1,103 @@
+import type { SearchMatch } from '@villa/domain/api/regions';
+import { regionLabel } from '@villa/domain/regions';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryState } from '@/components/ui/QueryState';
+import { SkeletonBlocks } from '@/components/ui/Skeleton';
+import { useRegionSearch } from '@/hooks/regions/useRegionQueries';
+import { useFormat } from '@/hooks/useFormat';
+import { ownName, parentsLabel } from '@/utils/region-names';
+import { type RegionChoices, codeWithin, offeredMatches } from './choices';
+
+const ICONS = {
+  region: 'location-outline',
+  station: 'subway-outline',
+  building: 'business-outline',
+} as const;
+
+function MatchRow({
+  match,
+  choices: { deepest, onPick, onPickBuilding },
+}: {
+  match: SearchMatch;
+  choices: RegionChoices;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const code = codeWithin(match.region.code, deepest);
+  const place = regionLabel(code, language);
+  const row = { icon: ICONS[match.kind], onPress: () => onPick(code) };
+
+  if (match.kind === 'station')
+    return <ListRow {...row} title={match.station} subtitle={place} />;
+  if (match.kind === 'building') {
+    return (
+      <ListRow
+        {...row}
+        title={match.building || `${ownName(code, language)} ${match.lot}`}
+        subtitle={t('regions.lotAddress', { place, lot: match.lot })}
+        value={t('regions.deals', { count: match.dealCount })}
+        onPress={() => onPickBuilding?.(match)}
+      />
+    );
+  }
+  const details = [
+    parentsLabel(code, language),
+    match.formerName && t('regions.formerly', { name: match.formerName }),
+    code !== match.region.code &&
+      t('regions.holds', { name: ownName(match.region.code, language) }),
+  ];
+  return (
+    <ListRow
+      {...row}
+      title={ownName(code, language)}
+      subtitle={details.filter(Boolean).join(' · ')}
+    />
+  );
+}
+
+export function RegionMatches({
+  text,
+  ...choices
+}: RegionChoices & { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useRegionSearch(text);
+  const matches = offeredMatches(query.data?.items ?? [], choices);
+
+  const { onLikelyPick } = choices;
+  const bestCode = matches[0]?.region.code;
+  useEffect(() => {
+    if (bestCode) onLikelyPick?.(bestCode);
+  }, [bestCode, onLikelyPick]);
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    >
+      <QueryState
+        quiet
+        query={query}
+        skeleton={<SkeletonBlocks heights={[48, 48, 48]} />}
+      >
+        {() =>
+          matches.length === 0 ? (
+            <EmptyState
+              icon="search-outline"
+              title={t('regions.noMatch')}
+              hint={t('regions.noMatchHint')}
+            />
+          ) : (
+            matches.map((match, index) => (
+              <MatchRow key={index} match={match} choices={choices} />
+            ))
+          )
+        }
+      </QueryState>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,93 @@
+import { MAX_SEARCH_LENGTH } from '@villa/domain/api/regions';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { rememberRegion } from '@/stores/saved-regions';
+import type { Depth, RegionChoices } from './choices';
+import { RegionBrowser } from './RegionBrowser';
+import { RegionMatches } from './RegionMatches';
+
+interface FinderProps extends RegionChoices {
+  /** Opens with the keyboard up. */
+  startTyping?: boolean;
+}
+
+interface RegionPickerProps extends Omit<FinderProps, 'deepest'> {
+  visible: boolean;
+  /** Also called after every pick. */
+  onClose: () => void;
+  title?: string;
+  deepest?: Depth;
+}
+
+function Finder({ startTyping, ...choices }: FinderProps): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const text = typed.trim();
+  return (
+    <>
+      <TextField
+        hideLabel
+        icon="search"
+        label={t('regions.search')}
+        placeholder={t(
+          choices.onPickBuilding ? 'regions.searchAll' : 'regions.searchPlaces',
+        )}
+        value={typed}
+        onChangeText={setTyped}
+        autoFocus={startTyping}
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        returnKeyType="search"
+        maxLength={MAX_SEARCH_LENGTH}
+      />
+      {text === '' ? (
+        <RegionBrowser {...choices} />
+      ) : (
+        <RegionMatches text={text} {...choices} />
+      )}
+    </>
+  );
+}
+
+/** Finds a region by typing or by drilling down, and remembers what was picked. */
+export function RegionPicker({
+  visible,
+  onClose,
+  title,
+  deepest = 'neighbourhood',
+  onPick,
+  onPickCountry,
+  onPickBuilding,
+  ...finder
+}: RegionPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const closing =
+    <Args extends unknown[]>(pick: (...args: Args) => void) =>
+    (...args: Args): void => {
+      onClose();
+      pick(...args);
+    };
+  const pick = (code: string): void => {
+    rememberRegion(code);
+    onPick(code);
+  };
+  return (
+    <Sheet
+      tall
+      visible={visible}
+      title={title ?? t('regions.title')}
+      onClose={onClose}
+    >
+      <Finder
+        {...finder}
+        deepest={deepest}
+        onPick={closing(pick)}
+        onPickCountry={onPickCountry && closing(onPickCountry)}
+        onPickBuilding={onPickBuilding && closing(onPickBuilding)}
+      />
+    </Sheet>
+  );
+}

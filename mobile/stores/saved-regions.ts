@@ -1,0 +1,38 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { keptOnDevice } from '@/lib/device-storage';
+
+export const MAX_RECENT_REGIONS = 8;
+
+/** Region codes, newest first. */
+interface SavedRegions {
+  pinned: string[];
+  recent: string[];
+}
+
+export const useSavedRegions = create<SavedRegions>()(
+  persist(
+    (): SavedRegions => ({ pinned: [], recent: [] }),
+    keptOnDevice('regions'),
+  ),
+);
+
+function without(codes: string[], code: string): string[] {
+  return codes.filter((other) => other !== code);
+}
+
+export function rememberRegion(code: string): void {
+  useSavedRegions.setState(({ recent }) => ({
+    recent: [code, ...without(recent, code)].slice(0, MAX_RECENT_REGIONS),
+  }));
+}
+
+export function forgetRecentRegions(): void {
+  useSavedRegions.setState({ recent: [] });
+}
+
+export function togglePinnedRegion(code: string): void {
+  useSavedRegions.setState(({ pinned }) => ({
+    pinned: pinned.includes(code) ? without(pinned, code) : [code, ...pinned],
+  }));
+}

@@ -1,0 +1,38 @@
+import type { Language } from '@villa/domain/money';
+import {
+  findRegion,
+  provinceCodeOf,
+  regionLabel,
+  regionName,
+} from '@villa/domain/regions';
+
+/** The region's own name: 화곡동. An unknown code is given back. */
+export function ownName(code: string, language: Language): string {
+  const region = findRegion(code);
+  return region ? regionName(region, language) : code;
+}
+
+/** The regions above it: 서울 강서구. Empty for a province. */
+export function parentsLabel(code: string, language: Language): string {
+  const parentCode = findRegion(code)?.parentCode;
+  return parentCode ? regionLabel(parentCode, language) : '';
+}
+
+/** The shortest name that tells a region from the others shown with it. */
+export function distinctName(
+  code: string,
+  others: readonly string[],
+  language: Language,
+): string {
+  const name = ownName(code, language);
+  const namesakes = others.filter(
+    (other) => other !== code && ownName(other, language) === name,
+  );
+  if (namesakes.length === 0) return name;
+  const province = provinceCodeOf(code);
+  if (namesakes.some((other) => provinceCodeOf(other) === province))
+    return regionLabel(code, language);
+  return language === 'ko'
+    ? `${ownName(province, language)} ${name}`
+    : `${name}, ${ownName(province, language)}`;
+}
