@@ -4,6 +4,7 @@ export {
   importReference,
   isReferenceHeader,
 } from './import-reference';
+export { medianPosition } from './median-position';
 export { searchKey, stationName } from './names';
 export type { Link, Network } from './network/build-network';
 export type { Service } from './network/line-table';
