@@ -1,6 +1,101 @@
+import type { RegionSearch } from '@villa/domain/api/regions';
+import {
+  buildingQuerySchema,
+  categoryQuerySchema,
+  dealsQuerySchema,
+  priceCheckQuerySchema,
+  pricesQuerySchema,
+  regionQuerySchema,
+  regionSearchQuerySchema,
+} from '@villa/domain/schemas/prices';
 import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
 import type { Context } from '../context';
+import { addFiguresRoute } from '../http/figures-route';
+import { breakdownOf } from './breakdown';
+import { buildingHistory } from './building-history';
+import { jeonseRatioOf } from './jeonse-ratio';
+import { type Market, openMarket } from './market';
+import { monthDeals } from './month-deals';
+import { checkPrice } from './price-check';
+import { pricesOf } from './prices';
+import { rankingOf } from './ranking';
+import { neighbourhoodsOf, regionTree } from './region-lists';
+import { searchPlaces } from './search/search-places';
 
 export function addMarketRoutes(app: FastifyInstance, context: Context): void {
-  void [app, context];
+  function add<Query>(
+    url: string,
+    summary: string,
+    query: Joi.ObjectSchema<Query>,
+    answer: (market: Market, query: Query) => unknown,
+  ): void {
+    addFiguresRoute(app, context, {
+      url,
+      summary,
+      query,
+      answer: async (input, db) =>
+        answer(await openMarket(db, context.now()), input),
+    });
+  }
+
+  add(
+    '/regions',
+    'Provinces, cities and districts',
+    Joi.object({}),
+    regionTree,
+  );
+  add(
+    '/regions/neighbourhoods',
+    "A district's neighbourhoods",
+    regionQuerySchema,
+    ({ coverage }, { regionCode }) => neighbourhoodsOf(coverage, regionCode),
+  );
+  addFiguresRoute(app, context, {
+    url: '/regions/search',
+    summary: 'Find a region, station, building or lot',
+    query: regionSearchQuerySchema,
+    snapshot: false,
+    answer: async ({ q, limit }): Promise<RegionSearch> => ({
+      items: await searchPlaces(context.store, q, limit),
+    }),
+  });
+
+  add('/prices', 'Monthly prices per m²', pricesQuerySchema, pricesOf);
+  add(
+    '/prices/deals',
+    "The deals behind a month's figure",
+    dealsQuerySchema,
+    monthDeals,
+  );
+  add(
+    '/prices/building',
+    "A lot's sales and leases",
+    buildingQuerySchema,
+    buildingHistory,
+  );
+  add(
+    '/prices/breakdown',
+    'Prices by area, age, floor and kind of lease',
+    categoryQuerySchema,
+    breakdownOf,
+  );
+  add(
+    '/prices/ranking',
+    "A region's parts, dearest first",
+    categoryQuerySchema,
+    rankingOf,
+  );
+  add(
+    '/prices/jeonse-ratio',
+    'Deposits against sales on the same lot',
+    regionQuerySchema,
+    jeonseRatioOf,
+  );
+  add(
+    '/prices/check',
+    'A price against comparable deals',
+    priceCheckQuerySchema,
+    checkPrice,
+  );
 }

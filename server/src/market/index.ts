@@ -1,0 +1,3 @@
+export { searchPlaces } from './search/search-places';
+export { type HomeToValue, type Valuer, createValuer } from './valuer';
+export { warmMarket } from './warm';

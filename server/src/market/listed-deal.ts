@@ -1,0 +1,63 @@
+import {
+  type Page,
+  type PageQuery,
+  pageOffset,
+} from '@villa/domain/api/paging';
+import type { ListedDeal } from '@villa/domain/api/prices';
+import { DealFlag, isBasement } from '@villa/domain/deals';
+import { daysInMonth } from '@villa/domain/months';
+import { neighbourhoodCode } from '@villa/domain/regions';
+import type { DealBatch } from '../deals';
+import { neighbourhoodAt, unitPriceAt } from './selection';
+
+const LAST_THIRD_BEGINS = 21;
+
+export interface DealRef {
+  batch: DealBatch;
+  index: number;
+}
+
+function leftOutReason(flags: number): ListedDeal['leftOut'] {
+  if (flags & DealFlag.cancelled) return 'cancelled';
+  return flags & DealFlag.publicBuyer ? 'public_buyer' : null;
+}
+
+function listedDeal({ batch, index }: DealRef): ListedDeal {
+  const { dealType, districtCode, month } = batch;
+  const flags = batch.flags[index] ?? 0;
+  const day = batch.day[index] ?? 0;
+  const floor = batch.floor[index] ?? 0;
+  const endOfThird = day < LAST_THIRD_BEGINS ? day + 9 : daysInMonth(month);
+  return {
+    id: `${dealType}-${districtCode}-${month}-${index}`,
+    dealType,
+    regionCode: neighbourhoodCode(districtCode, neighbourhoodAt(batch, index)),
+    lot: batch.lots[index] ?? '',
+    building: batch.buildings[index] ?? '',
+    month,
+    day,
+    lastDay: flags & DealFlag.dayIsRange ? endOfThird : null,
+    price: batch.price[index] ?? 0,
+    areaM2: batch.areaM2[index] ?? 0,
+    pricePerM2: Math.round(unitPriceAt(batch, index)),
+    floor: floor || null,
+    builtYear: batch.builtYear[index] || null,
+    basement: isBasement(floor),
+    direct: (flags & DealFlag.direct) !== 0,
+    renewal: (flags & DealFlag.renewal) !== 0,
+    leftOut: leftOutReason(flags),
+  };
+}
+
+export function pageOfDeals(
+  deals: DealRef[],
+  { page, pageSize }: PageQuery,
+): Page<ListedDeal> {
+  const offset = pageOffset({ page, pageSize });
+  return {
+    items: deals.slice(offset, offset + pageSize).map(listedDeal),
+    total: deals.length,
+    page,
+    pageSize,
+  };
+}

@@ -1,0 +1,46 @@
+import type {
+  CountedRegion,
+  Neighbourhoods,
+  RegionNode,
+  RegionTree,
+} from '@villa/domain/api/regions';
+import {
+  PROVINCES,
+  type Region,
+  childrenOf,
+  findRegion,
+  neighbourhoodCode,
+} from '@villa/domain/regions';
+import { invalidInput } from '../http/errors';
+import type { Coverage } from '../statistics';
+import { nameOf, requireRegion } from './region';
+
+function nodeOf(region: Region): RegionNode {
+  return { ...nameOf(region), children: childrenOf(region.code).map(nodeOf) };
+}
+
+export function regionTree(): RegionTree {
+  return { provinces: PROVINCES.map(nodeOf) };
+}
+
+export function countedNeighbourhoods(
+  coverage: Coverage,
+  districtCode: string,
+): CountedRegion[] {
+  return [...coverage.neighbourhoodsOf(districtCode)]
+    .flatMap(([name, dealCount]) => {
+      const region = findRegion(neighbourhoodCode(districtCode, name));
+      return region ? [{ ...nameOf(region), dealCount }] : [];
+    })
+    .sort((a, b) => (a.nameKo < b.nameKo ? -1 : 1));
+}
+
+export function neighbourhoodsOf(
+  coverage: Coverage,
+  regionCode: string,
+): Neighbourhoods {
+  const { code, level } = requireRegion(regionCode);
+  if (level !== 'district')
+    throw invalidInput({ regionCode: 'regionCode must be a district' });
+  return { regionCode: code, items: countedNeighbourhoods(coverage, code) };
+}
