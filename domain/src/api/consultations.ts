@@ -1,3 +1,5 @@
+import type { ListingFacts } from './listings';
+
 export const CONSULTATION_STATUSES = ['new', 'contacted', 'closed'] as const;
 export type ConsultationStatus = (typeof CONSULTATION_STATUSES)[number];
 
@@ -7,6 +9,21 @@ export type ConsultationBox = (typeof CONSULTATION_BOXES)[number];
 export const MAX_MESSAGE_LENGTH = 500;
 /** Per user and listing, on one Korean calendar day. */
 export const CONSULTATIONS_PER_DAY = 5;
+
+/** What `listingTitle` needs, as it stood when the user wrote, so that it reveals nothing of a listing since hidden. */
+export type ListingName = Pick<
+  ListingFacts,
+  'title' | 'regionCode' | 'rooms' | 'dealType'
+>;
+
+export function listingNameOf({
+  title,
+  regionCode,
+  rooms,
+  dealType,
+}: ListingName): ListingName {
+  return { title, regionCode, rooms, dealType };
+}
 
 export interface ConsultationFields {
   name: string;
@@ -24,8 +41,7 @@ export interface ConsultationRequest extends ConsultationFields {
 /** An item of `GET /consultations?box=sent|received`. */
 export interface Consultation extends ConsultationRequest {
   id: string;
-  /** The title when the request was made. */
-  listingTitle: string;
+  listing: ListingName;
   requesterId: string;
   status: ConsultationStatus;
   createdAt: string;

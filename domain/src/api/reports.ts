@@ -1,3 +1,5 @@
+import type { ListingName } from './consultations';
+
 export const REPORT_REASONS = [
   'not_exist',
   'wrong_price',
@@ -30,7 +32,7 @@ export interface Report extends ReportFields {
   id: string;
   /** Null once the listing is erased. The report, and its points, outlive it. */
   listingId: string | null;
-  listingTitle: string | null;
+  listing: ListingName | null;
   /** Null once the reporter's account is erased. */
   reporterId: string | null;
   photoPaths: string[];

@@ -3,6 +3,7 @@ import { profileChangesSchema } from '@villa/domain/schemas/accounts';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { callerOf } from '../http/access';
+import { eraseAccount } from './erasure';
 import { addNoticeRoutes } from './notice-routes';
 import { addSignInRoutes } from './sign-in-routes';
 import { readUser, updateProfile } from './users';
@@ -30,5 +31,17 @@ export function addAccountsRoutes(
       context.store.write((tx) =>
         updateProfile(tx, callerOf(request).id, request.body),
       ),
+  );
+
+  app.delete(
+    '/me',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Erase my account and all that it holds' },
+    },
+    async (request, reply) => {
+      await eraseAccount(context, callerOf(request).id);
+      return reply.code(204).send();
+    },
   );
 }

@@ -15,18 +15,16 @@ export async function sendEmail(
 ): Promise<void> {
   const url = new URL(smtpUrl);
   const user = decodeURIComponent(url.username);
-  const defaults = {
+  const transport = createTransport({
+    url: smtpUrl,
     connectionTimeout: DELIVERY_WAIT_MS,
     greetingTimeout: DELIVERY_WAIT_MS,
     socketTimeout: DELIVERY_WAIT_MS,
     dnsTimeout: DELIVERY_WAIT_MS,
-    // A password never travels in the clear unless the URL says so.
+    // A password never travels in the clear.
     requireTLS: url.password !== '',
-  };
-  for (const [name, value] of Object.entries(defaults)) {
-    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
-  }
-  await createTransport(url.href).sendMail({
+  });
+  await transport.sendMail({
     from:
       url.searchParams.get('from') ??
       (user.includes('@') ? user : `no-reply@${url.hostname}`),

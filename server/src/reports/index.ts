@@ -1,0 +1,1 @@
+export { eraseReportsOf } from './erasure';
