@@ -1,5 +1,246 @@
 import type { Translation } from './translation';
 
-export const en = {};
+export const en = {
+  editTitle: 'Edit listing',
+  signInHint: 'Sign in to post a villa and manage your listings.',
+  notYours: 'Only its owner can edit this listing',
+  steps: {
+    deal: 'Price',
+    home: 'Home',
+    place: 'Address',
+    photos: 'Photos',
+    review: 'Review',
+  },
+  progress: 'Step {{number}} of {{total}}',
+  next: 'Next',
+  publish: 'Publish',
+  saveChanges: 'Save changes',
+  saveDraft: 'Save draft',
+  optional: '{{label}} (optional)',
+  title: 'Title',
+  titleHint: 'Left empty, it names the neighbourhood, rooms and deal type.',
+  floorHint: 'Write -1 for a basement.',
+  moveInCostHint: 'The cash needed to move in, after loans.',
+  directDeal: 'Direct deal, with no agent',
+  themesHint: 'Room count, jeonse and monthly rent are added for you.',
+  restored: {
+    text: 'Your unsaved work was kept on this phone.',
+    discard: 'Discard',
+    title: 'Discard this work?',
+    message:
+      'What you entered since the last save will be lost, photos included.',
+  },
+  place: {
+    search: 'Search for the address',
+    addressHint:
+      'Add the lot or building if it is missing. Everyone can see this.',
+    moveHint: 'Tap the map to move the pin onto the building.',
+    confirm: 'Confirm this spot',
+    confirmed: 'Spot confirmed',
+    noNeighbourhood:
+      'Add the neighbourhood (동) to the address, or the listing gets no valuation.',
+  },
+  review: {
+    edit: 'Edit',
+    missing: 'Missing',
+    yes: 'Yes',
+    no: 'No',
+    direct: 'Direct deal',
+    spot: 'Spot on the map',
+    pending: 'You can publish once every photo is uploaded.',
+  },
+  errors: {
+    required: 'This is required.',
+    price: 'Enter an amount above 0 and up to {{max}}.',
+    range: 'Enter a value from {{min}} to {{max}}.',
+    whole: 'Enter a whole number from {{min}} to {{max}}.',
+    floor: 'Enter a floor from {{min}} to {{max}}. The ground floor is 1.',
+    tooLong: 'Use at most {{max}} characters.',
+    address: 'Search for the address and pick a result.',
+    spot: 'Confirm the spot on the map. It must be in Korea.',
+    photos: 'Add at least one photo.',
+    invalid: 'Check this value.',
+    unknown_photo:
+      'The server no longer holds some photos, so they are being sent again. Remove any that stay blank, then try again.',
+    too_many_drafts: 'You have too many drafts. Publish or delete one first.',
+    listing_hidden:
+      'This listing was hidden after reports, so it cannot be shown again from here.',
+  },
+  photos: {
+    count: 'Photos {{held}}/{{max}}',
+    camera: 'Take photo',
+    library: 'Choose photos',
+    uploading: 'Uploading',
+    cover: 'Cover',
+    makeCover: 'Make cover',
+    remove: 'Remove photo {{number}}',
+    retryOne: 'Upload photo {{number}} again',
+    retryAll: 'Retry uploads',
+    failed_one: '{{count}} photo was not uploaded.',
+    failed_other: '{{count}} photos were not uploaded.',
+    denied: {
+      camera: 'Camera access is off.',
+      library: 'Photo library access is off.',
+    },
+    problem: {
+      not_an_image:
+        'A file was left out because it is not a picture, or is damaged.',
+      photo_too_large:
+        'A photo was left out because it is too large. The limit is {{megabytes}} MB.',
+      photo_quota:
+        'A photo was left out because this account has no room for more.',
+      file_gone: 'A photo is no longer on this phone. Add it again.',
+      too_many: 'Only {{max}} photos fit, so the rest were left out.',
+      picker_failed: 'That could not be opened as a picture. Try another.',
+      no_room:
+        'A photo could not be saved on this phone. Free some space and try again.',
+    },
+  },
+  mine: {
+    title: 'My listings',
+    empty: 'No listings yet',
+    emptyHint: 'What you post or save as a draft appears here.',
+    unsaved: 'You have an unfinished listing on this phone.',
+    resume: 'Continue',
+    edit: 'Edit',
+    close: 'Mark closed',
+    reopen: 'Reopen',
+    delete: 'Delete',
+    hidden: 'Hidden after reports. Only you and moderators see it.',
+    savedOn: 'Saved {{date}}',
+    confirm: {
+      close: {
+        title: 'Close this listing?',
+        message: 'It leaves the map and search. You can reopen it later.',
+      },
+      reopen: {
+        title: 'Reopen this listing?',
+        message: 'It returns to the map and search.',
+      },
+      delete: {
+        title: 'Delete this draft?',
+        message: 'This cannot be undone.',
+      },
+    },
+  },
+};
 
-export const ko: Translation<typeof en> = {};
+export const ko: Translation<typeof en> = {
+  editTitle: '매물 수정',
+  signInHint: '로그인하면 매물을 등록하고 관리할 수 있습니다.',
+  notYours: '등록한 사람만 수정할 수 있습니다',
+  steps: {
+    deal: '가격',
+    home: '집 정보',
+    place: '주소',
+    photos: '사진',
+    review: '확인',
+  },
+  progress: '{{total}}단계 중 {{number}}단계',
+  next: '다음',
+  publish: '등록하기',
+  saveChanges: '수정 완료',
+  saveDraft: '임시 저장',
+  optional: '{{label}} (선택)',
+  title: '제목',
+  titleHint: '비워 두면 동네, 방 개수, 거래 유형으로 표시됩니다.',
+  floorHint: '반지하와 지하 1층은 -1로 입력하세요.',
+  moveInCostHint: '대출을 빼고 입주에 필요한 금액입니다.',
+  directDeal: '중개인 없는 직거래',
+  themesHint: '방 개수와 전세, 월세 테마는 자동으로 붙습니다.',
+  restored: {
+    text: '작성 중이던 내용을 불러왔습니다.',
+    discard: '지우기',
+    title: '작성 중인 내용을 지울까요?',
+    message: '마지막 저장 이후에 입력한 내용과 사진이 사라집니다.',
+  },
+  place: {
+    search: '주소 검색',
+    addressHint: '번지나 건물명이 빠졌다면 덧붙여 주세요. 모두에게 공개됩니다.',
+    moveHint: '지도를 눌러 핀을 건물 위치로 옮겨 주세요.',
+    confirm: '이 위치로 확정',
+    confirmed: '위치 확정됨',
+    noNeighbourhood: '주소에 동 이름을 넣어야 추정 시세가 나옵니다.',
+  },
+  review: {
+    edit: '수정',
+    missing: '미입력',
+    yes: '예',
+    no: '아니요',
+    direct: '직거래',
+    spot: '지도 위치',
+    pending: '사진이 모두 올라가면 등록할 수 있습니다.',
+  },
+  errors: {
+    required: '필수 항목입니다.',
+    price: '0원보다 크고 {{max}} 이하인 금액을 입력해 주세요.',
+    range: '{{min}}~{{max}} 사이로 입력해 주세요.',
+    whole: '{{min}}~{{max}} 사이의 정수로 입력해 주세요.',
+    floor: '{{min}}~{{max}} 사이로 입력해 주세요. 0층은 없습니다.',
+    tooLong: '{{max}}자 이내로 입력해 주세요.',
+    address: '주소를 검색해 결과에서 선택해 주세요.',
+    spot: '지도에서 국내 위치를 확정해 주세요.',
+    photos: '사진을 1장 이상 추가해 주세요.',
+    invalid: '입력 내용을 확인해 주세요.',
+    unknown_photo:
+      '서버에 없는 사진을 다시 올리고 있습니다. 비어 보이는 사진은 삭제한 뒤 다시 시도해 주세요.',
+    too_many_drafts:
+      '임시 저장한 매물이 너무 많습니다. 먼저 등록하거나 삭제해 주세요.',
+    listing_hidden: '신고로 숨김 처리된 매물은 직접 다시 게시할 수 없습니다.',
+  },
+  photos: {
+    count: '사진 {{held}}/{{max}}',
+    camera: '사진 촬영',
+    library: '앨범에서 선택',
+    uploading: '올리는 중',
+    cover: '대표 사진',
+    makeCover: '대표로 지정',
+    remove: '{{number}}번째 사진 삭제',
+    retryOne: '{{number}}번째 사진 다시 올리기',
+    retryAll: '다시 올리기',
+    failed_one: '사진 {{count}}장을 올리지 못했습니다.',
+    failed_other: '사진 {{count}}장을 올리지 못했습니다.',
+    denied: {
+      camera: '카메라 권한이 꺼져 있습니다.',
+      library: '사진 접근 권한이 꺼져 있습니다.',
+    },
+    problem: {
+      not_an_image: '사진이 아니거나 손상된 파일은 제외했습니다.',
+      photo_too_large:
+        '용량이 너무 큰 사진은 제외했습니다. {{megabytes}}MB까지 올릴 수 있습니다.',
+      photo_quota: '계정의 사진 저장 공간이 가득 차 사진을 제외했습니다.',
+      file_gone: '휴대폰에서 사라진 사진이 있습니다. 다시 추가해 주세요.',
+      too_many: '사진은 {{max}}장까지 올릴 수 있어 나머지는 제외했습니다.',
+      picker_failed: '사진을 불러오지 못했습니다. 다른 사진으로 시도해 주세요.',
+      no_room:
+        '휴대폰에 사진을 저장하지 못했습니다. 저장 공간을 확보해 주세요.',
+    },
+  },
+  mine: {
+    title: '내 매물',
+    empty: '등록한 매물이 없습니다',
+    emptyHint: '등록하거나 임시 저장한 매물이 여기에 표시됩니다.',
+    unsaved: '작성 중인 매물이 있습니다.',
+    resume: '이어서 작성',
+    edit: '수정',
+    close: '거래 종료',
+    reopen: '다시 게시',
+    delete: '삭제',
+    hidden: '신고로 숨김 처리되어 본인과 운영자만 볼 수 있습니다.',
+    savedOn: '{{date}} 저장',
+    confirm: {
+      close: {
+        title: '거래를 종료할까요?',
+        message: '지도와 검색에서 사라집니다. 나중에 다시 게시할 수 있습니다.',
+      },
+      reopen: {
+        title: '다시 게시할까요?',
+        message: '지도와 검색에 다시 표시됩니다.',
+      },
+      delete: {
+        title: '임시 저장한 매물을 삭제할까요?',
+        message: '삭제하면 되돌릴 수 없습니다.',
+      },
+    },
+  },
+};

@@ -1,0 +1,109 @@
+import { MAX_PHOTO_BYTES } from '@villa/domain/api/media';
+import { openSettings } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { usePhotoSources } from '@/hooks/photos/usePhotoSources';
+import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
+import { PHOTO_SOURCES } from '@/lib/photos/types';
+import { PhotoTile } from './PhotoTile';
+
+interface PhotoUploaderProps {
+  /** From `usePhotoUploads`, which the form holds so that it can read the paths. */
+  uploads: PhotoUploads;
+  error?: string;
+  /** Marks the first photo as the cover, and lets another take its place. */
+  hasCover?: boolean;
+}
+
+const ICONS = { camera: 'camera-outline', library: 'images-outline' } as const;
+const styles = StyleSheet.create({
+  source: { flex: 1, alignSelf: 'stretch' },
+  grid: { columnGap: 0 },
+});
+
+export function PhotoUploader({
+  uploads,
+  error,
+  hasCover = false,
+}: PhotoUploaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { denied, allow } = usePhotoSources();
+  const { photos, max, failures, isPreparing } = uploads;
+  const failed = photos.filter(({ id }) => failures[id]);
+  const failure = failed[0] && failures[failed[0].id];
+  const settings =
+    Platform.OS === 'web'
+      ? undefined
+      : { label: t('common.openSettings'), onPress: () => void openSettings() };
+
+  return (
+    <Column>
+      <Text variant="small" bold>
+        {t('post.photos.count', { held: photos.length, max })}
+      </Text>
+      <Row>
+        {PHOTO_SOURCES.filter((source) => !denied.includes(source)).map(
+          (source) => (
+            <Button
+              key={source}
+              compact
+              variant="secondary"
+              style={styles.source}
+              icon={ICONS[source]}
+              label={t(`post.photos.${source}`)}
+              loading={isPreparing}
+              disabled={photos.length >= max}
+              onPress={async () => (await allow(source)) && uploads.add(source)}
+            />
+          ),
+        )}
+      </Row>
+      {denied.map((source) => (
+        <Notice
+          key={source}
+          tone="neutral"
+          text={t(`post.photos.denied.${source}`)}
+          action={settings}
+        />
+      ))}
+      {error !== undefined && <Notice tone="danger" text={error} />}
+      {uploads.problems.map((problem) => (
+        <Notice
+          key={problem}
+          tone="danger"
+          text={t(`post.photos.problem.${problem}`, {
+            max,
+            megabytes: MAX_PHOTO_BYTES / 1024 ** 2,
+          })}
+        />
+      ))}
+      {failure && (
+        <Notice
+          tone="danger"
+          title={t(`common.failure.${failure.kind}.title`)}
+          text={t('post.photos.failed', { count: failed.length })}
+          action={{
+            label: t('post.photos.retryAll'),
+            onPress: () => failed.forEach(({ id }) => uploads.retry(id)),
+          }}
+        />
+      )}
+      <Row wrap spread style={styles.grid}>
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            photo={photo}
+            number={index + 1}
+            uploads={uploads}
+            hasCover={hasCover}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,11 @@
+export const PHOTO_SOURCES = ['camera', 'library'] as const;
+export type PhotoSource = (typeof PHOTO_SOURCES)[number];
+
+/** A photo of a form. Drafts store this shape. */
+export interface FormPhoto {
+  id: string;
+  /** False for one that came with a listing from the server. */
+  isOnDevice: boolean;
+  /** Null until it is uploaded. */
+  path: string | null;
+}

@@ -1,0 +1,53 @@
+import {
+  PHOTO_REFUSALS,
+  type MediaResponse,
+  type PhotoRefusal,
+} from '@villa/domain/api/media';
+import { api } from '@/lib/api';
+import { ApiFailure, toFailure } from '@/lib/failure';
+import { keptPhotoPart } from './photo-files';
+
+export type UploadRefusal = PhotoRefusal | 'file_gone';
+
+const RETRIES = 3;
+const FIRST_RETRY_MS = 500;
+const UPLOAD_TIMEOUT_MS = 45_000;
+
+let lastUpload: Promise<unknown> = Promise.resolve();
+
+async function send(id: string): Promise<string> {
+  const file = await keptPhotoPart(id);
+  if (!file) throw new ApiFailure('invalid', { code: 'file_gone' });
+  const form = new FormData();
+  form.append('file', file);
+  const { data } = await api.post<MediaResponse>('/media', form, {
+    timeout: UPLOAD_TIMEOUT_MS,
+    // Otherwise axios declares a URL-encoded form on a phone. The platform adds the boundary.
+    headers: { 'Content-Type': 'multipart/form-data' },
+  });
+  return data.path;
+}
+
+/** One at a time, since twenty that share a weak signal would all time out. */
+function uploadInTurn(id: string): Promise<string> {
+  const upload = lastUpload.then(() => send(id));
+  lastUpload = upload.catch(() => undefined);
+  return upload;
+}
+
+/** The cause, when sending the same photo again cannot help. */
+export function refusalOf(error: unknown): UploadRefusal | undefined {
+  const { code, kind } = toFailure(error);
+  if (code === 'file_gone') return code;
+  return kind === 'tooLarge'
+    ? 'photo_too_large'
+    : PHOTO_REFUSALS.find((refusal) => refusal === code);
+}
+
+/** Options for `useMutation`. */
+export const photoUpload = {
+  mutationFn: uploadInTurn,
+  retry: (retries: number, error: ApiFailure): boolean =>
+    retries < RETRIES && error.kind !== 'unauthorized' && !refusalOf(error),
+  retryDelay: (retries: number): number => FIRST_RETRY_MS * 2 ** retries,
+};
