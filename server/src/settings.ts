@@ -12,6 +12,7 @@ export interface Settings {
   webDir?: string;
   databaseUrl?: string;
   molitServiceKey?: string;
+  molitFeedUrl: string;
   smtpUrl?: string;
   smsWebhookUrl?: string;
 }
@@ -31,6 +32,12 @@ const SETTINGS: Record<keyof Settings, [variable: string, rule: Joi.Schema]> = {
     text.uri({ scheme: ['postgres', 'postgresql'] }),
   ],
   molitServiceKey: ['MOLIT_SERVICE_KEY', text],
+  molitFeedUrl: [
+    'MOLIT_FEED_URL',
+    text
+      .uri({ scheme: ['http', 'https'] })
+      .default('https://apis.data.go.kr/1613000'),
+  ],
   smtpUrl: ['SMTP_URL', text.uri({ scheme: ['smtp', 'smtps'] })],
   smsWebhookUrl: ['SMS_WEBHOOK_URL', text.uri({ scheme: ['http', 'https'] })],
 };

@@ -1,0 +1,41 @@
+import type { DealType } from '../deals';
+import type { Month } from '../months';
+import type { PlaceCategory } from './nearby';
+
+export interface MonthSpan {
+  from: Month;
+  to: Month;
+}
+
+/** Between 2014-07 and last month, every month is either loaded or missing. */
+export interface MonthsHeld {
+  loadedCount: number;
+  loaded: MonthSpan[];
+  missing: MonthSpan[];
+}
+
+export interface RefreshState {
+  /** When the last refresh ended, as an ISO time. */
+  endedAt: string;
+  /** Why it stopped short, or null. */
+  error: string | null;
+  lastSuccessAt: string | null;
+}
+
+/** `GET /status`, which `villa status` prints too. */
+export interface DataStatus {
+  sample: boolean;
+  latestMonth: Month | null;
+  provinces: ({ regionCode: string } & Record<DealType, MonthsHeld>)[];
+  /** Null until the ministry's feed has been asked. */
+  refresh: RefreshState | null;
+  reference: {
+    lines: number;
+    stations: number;
+    orderedStops: number;
+    schools: number;
+    places: Record<PlaceCategory, number>;
+  };
+  /** Shares of the market deals, from 0 to 1; null with no deals. */
+  placement: { notNearLine: number | null; noCentre: number | null };
+}

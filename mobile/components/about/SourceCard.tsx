@@ -1,0 +1,54 @@
+import type { DataStatus } from '@villa/domain/api/status';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { StatCard, StatGrid } from '@/components/ui/StatCard';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+
+export function SourceCard({ status }: { status: DataStatus }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { sample, latestMonth, refresh } = status;
+  const withoutRefresh = t(
+    latestMonth ? 'about.source.fromFiles' : 'about.source.none',
+  );
+  return (
+    <>
+      {refresh?.error && (
+        <Notice
+          tone="caution"
+          text={t('about.source.refreshFailed', {
+            date: format.date(refresh.endedAt),
+          })}
+        />
+      )}
+      <Card title={t('about.source.title')}>
+        <Text>{t(sample ? 'about.source.sample' : 'about.source.real')}</Text>
+        <Text variant="small" color="secondary">
+          {t('about.source.caveat')}
+        </Text>
+      </Card>
+      <StatGrid>
+        <StatCard
+          icon="calendar-outline"
+          label={t('about.source.latestMonth')}
+          value={
+            latestMonth ? format.month(latestMonth) : t('about.source.none')
+          }
+        />
+        <StatCard
+          icon="refresh-outline"
+          label={t('about.source.lastRefresh')}
+          value={
+            refresh?.lastSuccessAt
+              ? format.date(refresh.lastSuccessAt)
+              : withoutRefresh
+          }
+        />
+      </StatGrid>
+      {latestMonth === null && <Notice text={t('about.months.howToLoad')} />}
+    </>
+  );
+}
