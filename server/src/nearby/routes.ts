@@ -1,4 +1,5 @@
 import {
+  geocodeQuerySchema,
   placesQuerySchema,
   positionSchema,
   routeQuerySchema,
@@ -10,6 +11,7 @@ import type { Context } from '../context';
 import { addFiguresRoute } from '../http/figures-route';
 import { loadNetwork } from '../reference';
 import { estimateCommute } from './commute';
+import { geocode } from './geocode';
 import { listLines, listStations } from './stations';
 import { searchNearbyPlaces, surroundingsOf } from './surroundings';
 
@@ -68,5 +70,12 @@ export function addNearbyRoutes(app: FastifyInstance, context: Context): void {
     routeQuerySchema,
     ({ from, to }) =>
       store.read((db) => estimateCommute(db, from, to, context.now())),
+  );
+  addUncachedRoute(
+    app,
+    '/geocode',
+    'Find an address, building, station, school or place',
+    geocodeQuerySchema,
+    ({ q }) => geocode(store, q),
   );
 }
