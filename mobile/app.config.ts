@@ -54,8 +54,11 @@ const config: ExpoConfig = {
     ],
   ],
   extra: { hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY) },
-  // The server keeps its root for the API. Expo applies the base URL to exported web builds.
-  experiments: { typedRoutes: true, baseUrl: '/app' },
+  // The server keeps its root for the API, so `expo export --platform web` builds for /app.
+  experiments: {
+    typedRoutes: true,
+    baseUrl: process.argv.includes('web') ? '/app' : '',
+  },
 };
 
 export default config;

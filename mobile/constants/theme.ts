@@ -23,7 +23,8 @@ const light = {
   scrim: 'rgba(17, 24, 39, 0.55)',
   /** Text on the header gradient or on a scrim. */
   onDark: '#FFFFFF',
-  mapLand: '#E9F0EC',
+  mapLand: '#EFF5F1',
+  mapGrid: '#E0EAE4',
 };
 
 export type Colors = typeof light;
@@ -49,6 +50,7 @@ const dark: Colors = {
   fall: '#7DB4FB',
   scrim: 'rgba(0, 0, 0, 0.65)',
   mapLand: '#17222E',
+  mapGrid: '#1F2D3B',
 };
 
 export interface Theme {

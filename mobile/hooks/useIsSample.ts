@@ -25,7 +25,7 @@ export function useIsSample(): boolean {
     queryFn: fetchHealth,
     staleTime: 0,
     refetchInterval: ({ state }) => (state.data ? false : 5000),
-    meta: { persist: true },
+    meta: { persist: true, essential: true },
   });
   return data?.sample ?? false;
 }

@@ -18,6 +18,7 @@ interface PagedRequest {
   path: string;
   params?: object;
   enabled?: boolean;
+  background?: boolean;
   meta?: QueryMeta;
 }
 
@@ -42,13 +43,14 @@ export function usePagedQuery<Item, Body extends Page<Item> = Page<Item>>({
   queryKey,
   path,
   params,
+  background,
   ...options
 }: PagedRequest): PagedQuery<Item, Body> {
   return useInfiniteQuery({
     ...options,
     queryKey: [...queryKey, params],
     queryFn: ({ pageParam }) =>
-      getJson<Body>(path, { ...params, page: pageParam }),
+      getJson<Body>(path, { ...params, page: pageParam }, { background }),
     initialPageParam: 1,
     getNextPageParam: nextPage,
     select: joinPages<Item, Body>,

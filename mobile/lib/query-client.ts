@@ -8,6 +8,8 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** Kept on the phone, to open offline. */
       persist?: boolean;
+      /** Kept before all else when room runs out. */
+      essential?: boolean;
       /** Belongs to whoever is signed in. */
       account?: boolean;
     };

@@ -10,7 +10,7 @@ import { API_URL } from './api-url';
 /** Android cannot read a row over 2 MB, and a character takes up to three bytes. */
 export const MAX_SAVED_CHARACTERS = 600_000;
 
-/** Keeps what fits: the account's own data first, then whatever was fetched last. */
+/** Keeps what fits: essential queries first, then whatever was fetched last. */
 export function serializeWithinLimit(client: PersistedClient): string {
   let room = MAX_SAVED_CHARACTERS;
   const queries = client.clientState.queries
@@ -25,7 +25,8 @@ export function serializeWithinLimit(client: PersistedClient): string {
     }))
     .sort(
       (a, b) =>
-        Number(b.meta?.account ?? false) - Number(a.meta?.account ?? false) ||
+        Number(b.meta?.essential ?? false) -
+          Number(a.meta?.essential ?? false) ||
         b.state.dataUpdatedAt - a.state.dataUpdatedAt,
     )
     .filter((query) => {

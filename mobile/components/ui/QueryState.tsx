@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { ApiFailure } from '@/lib/failure';
 import { ErrorState } from './ErrorState';
 import { OfflineNotice, type QueryLike } from './OfflineNotice';
 import { SkeletonBlocks } from './Skeleton';
@@ -18,7 +19,9 @@ export function QueryState<Data>({
   skeleton = <SkeletonBlocks />,
   quiet,
 }: QueryStateProps<Data>): ReactElement {
-  if (query.data === undefined) {
+  const gone =
+    query.error instanceof ApiFailure && query.error.kind === 'notFound';
+  if (query.data === undefined || gone) {
     return query.error ? (
       <ErrorState error={query.error} onRetry={query.refetch} />
     ) : (

@@ -1,0 +1,105 @@
+import type { Listing, ListingView } from '@villa/domain/api/listings';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/constants/theme';
+import { useListingWords } from '@/hooks/listings/useListingWords';
+import { useFormat } from '@/hooks/useFormat';
+import { FavouriteButton } from './FavouriteButton';
+import { ListingPhoto } from './ListingPhoto';
+import { ListingTags } from './ListingTags';
+
+interface ListingCardProps {
+  listing: Listing | ListingView;
+  /** More tags, after the listing's own. */
+  tags?: ReactNode;
+  footer?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  link: { flexDirection: 'row', gap: space.md },
+  photo: {
+    width: '34%',
+    maxWidth: 160,
+    minHeight: 116,
+    borderRadius: radius.control,
+  },
+  beforeHeart: { marginRight: 28 },
+  heart: { position: 'absolute', top: 2, right: 2 },
+  tags: { marginTop: space.xs },
+});
+
+export function ListingCard({
+  listing,
+  tags,
+  footer,
+}: ListingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useListingWords();
+  const view = 'isFavourite' in listing ? listing : null;
+  const metres = view?.metres ?? null;
+  const notes = [
+    words.size(listing),
+    listing.address,
+    view?.nearestStation && words.station(view.nearestStation),
+  ];
+
+  return (
+    <Card style={styles.card} testID="listing-card">
+      <Touchable
+        role="link"
+        style={styles.link}
+        onPress={() => router.push(`/listing/${listing.id}`)}
+      >
+        <ListingPhoto
+          thumbnail
+          path={listing.photoPaths[0]}
+          private={listing.status === 'hidden'}
+          label=""
+          style={styles.photo}
+        />
+        <Column fill gap="none">
+          <Text variant="heading" style={styles.beforeHeart}>
+            {words.price(listing)}
+          </Text>
+          <Text variant="small" numberOfLines={1}>
+            {words.title(listing)}
+          </Text>
+          {notes.map((note, index) =>
+            note ? (
+              <Text
+                key={index}
+                variant="caption"
+                color="secondary"
+                numberOfLines={1}
+              >
+                {note}
+              </Text>
+            ) : null,
+          )}
+          {metres !== null && (
+            <Text variant="caption" bold color="brandText">
+              {t('listings.away', { distance: format.distance(metres) })}
+            </Text>
+          )}
+          <View style={styles.tags}>
+            <ListingTags listing={listing}>{tags}</ListingTags>
+          </View>
+        </Column>
+      </Touchable>
+      {view && (
+        <View style={styles.heart}>
+          <FavouriteButton listing={view} variant="plain" />
+        </View>
+      )}
+      {footer}
+    </Card>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { radius, size, space } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import type { MapMarker } from './map-types';
+
+const useStyles = makeStyles(({ colors, shadow }) => ({
+  target: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pin: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.brandText,
+    boxShadow: shadow,
+  },
+  cluster: {
+    minWidth: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderColor: colors.brand,
+    backgroundColor: colors.brandTint,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.card },
+  station: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.tag,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  lineDot: { width: 8, height: 8, borderRadius: 4 },
+  position: {
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    borderWidth: 3,
+    borderColor: colors.onDark,
+    backgroundColor: colors.fall,
+  },
+  // The padding puts the tip of the icon at the marker's centre.
+  spot: { paddingBottom: 36 },
+}));
+
+/** How a marker looks, on either map. */
+export function MarkerFace({ marker }: { marker: MapMarker }): ReactElement {
+  const styles = useStyles();
+  const { kind, text, colours, selected } = marker;
+  const words = (ink: 'onBrand' | 'brandText' | 'text'): ReactElement => (
+    <Text
+      variant="caption"
+      bold
+      numberOfLines={1}
+      color={selected ? 'onAccent' : ink}
+    >
+      {text}
+    </Text>
+  );
+  return (
+    <View style={[styles.target, kind === 'spot' && styles.spot]}>
+      {kind === 'position' && <View style={styles.position} />}
+      {kind === 'spot' && <Icon name="location" size={40} color="accent" />}
+      {kind === 'pin' && (
+        <View style={[styles.pin, selected && styles.selected]}>
+          {words('onBrand')}
+        </View>
+      )}
+      {kind === 'cluster' && (
+        <View style={[styles.pin, styles.cluster, selected && styles.selected]}>
+          {words('brandText')}
+        </View>
+      )}
+      {kind === 'station' && (
+        <View style={[styles.station, selected && styles.selected]}>
+          {colours?.map((backgroundColor, index) => (
+            <View key={index} style={[styles.lineDot, { backgroundColor }]} />
+          ))}
+          {text !== undefined && words('text')}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { BoundingBox, LatLng } from '@villa/domain/distance';
+
+export interface MapMarker extends LatLng {
+  key: string;
+  kind: 'pin' | 'cluster' | 'station' | 'position' | 'spot';
+  /** Read by screen readers. */
+  label: string;
+  text?: string;
+  /** A station's line colours. */
+  colours?: string[];
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+export interface MapCanvasProps {
+  /** The map moves here whenever it is given a new object. */
+  focus: BoundingBox;
+  markers: MapMarker[];
+  onAreaChange?: (area: BoundingBox) => void;
+  onDrag?: () => void;
+  onPress?: (point: LatLng) => void;
+}
+
+export const MARKER_LAYERS: Record<MapMarker['kind'], number> = {
+  position: 0,
+  station: 1,
+  cluster: 2,
+  pin: 3,
+  spot: 4,
+};

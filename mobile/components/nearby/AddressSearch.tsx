@@ -1,0 +1,95 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  SEARCH_TEXT_LIMIT,
+  type GeocodeResponse,
+  type GeocodeResult,
+} from '@villa/domain/api/nearby';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { IconName } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { QueryState } from '@/components/ui/QueryState';
+import { SkeletonBlocks } from '@/components/ui/Skeleton';
+import { TextField } from '@/components/ui/TextField';
+import { useDebounced } from '@/hooks/useDebounced';
+import { getJson } from '@/lib/api';
+
+interface AddressSearchProps {
+  label: string;
+  onPick: (match: GeocodeResult) => void;
+  error?: string;
+}
+
+const ICONS: Record<GeocodeResult['kind'], IconName> = {
+  region: 'map-outline',
+  building: 'business-outline',
+  station: 'subway-outline',
+  school: 'school-outline',
+  place: 'location-outline',
+};
+
+export function AddressSearch({
+  label,
+  onPick,
+  error,
+}: AddressSearchProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const q = useDebounced(text.trim());
+  const query = useQuery({
+    queryKey: ['geocode', q],
+    queryFn: () => getJson<GeocodeResponse>('/geocode', { q }),
+    enabled: q !== '',
+  });
+
+  const row = (match: GeocodeResult, index: number): ReactElement => (
+    <ListRow
+      key={index}
+      icon={ICONS[match.kind]}
+      title={match.name}
+      subtitle={
+        match.approximate
+          ? `${match.address} · ${t('nearby.address.approximate')}`
+          : match.address
+      }
+      onPress={() => {
+        Keyboard.dismiss();
+        setText('');
+        onPick(match);
+      }}
+    />
+  );
+
+  return (
+    <Column>
+      <TextField
+        label={label}
+        icon="search"
+        placeholder={t('nearby.address.example')}
+        returnKeyType="search"
+        autoCorrect={false}
+        maxLength={SEARCH_TEXT_LIMIT}
+        value={text}
+        onChangeText={setText}
+        error={error}
+      />
+      {text.trim() !== '' && (
+        <QueryState
+          query={query}
+          skeleton={<SkeletonBlocks heights={[52, 52]} />}
+        >
+          {({ results }) =>
+            results.length > 0 ? (
+              <RowGroup>{results.map(row)}</RowGroup>
+            ) : (
+              <Notice tone="neutral" text={t('nearby.address.none')} />
+            )
+          }
+        </QueryState>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,50 @@
+import type {
+  Listing,
+  ListingPrices,
+  NearestStation,
+} from '@villa/domain/api/listings';
+import { headlinePrice, listingTitle } from '@villa/domain/listings';
+import { useTranslation } from 'react-i18next';
+import { useSubwayNames } from '@/hooks/nearby/useSubwayNames';
+import { useFormat } from '@/hooks/useFormat';
+
+interface ListingWords {
+  title: (listing: Listing) => string;
+  /** `전세 2억`, or `월세 1,000만 / 65만`. */
+  price: (prices: ListingPrices) => string;
+  floor: (floor: number) => string;
+  /** Area, rooms and floor on one line. */
+  size: (listing: Listing) => string;
+  station: (station: NearestStation) => string;
+}
+
+export function useListingWords(): ListingWords {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const names = useSubwayNames();
+  const floor = (level: number): string =>
+    t(level < 0 ? 'listings.basement' : 'listings.floor', {
+      floor: Math.abs(level),
+    });
+  return {
+    title: (listing) => listingTitle(listing, format.language),
+    price: (prices) => {
+      const rent = prices.monthlyRent
+        ? ` / ${format.money(prices.monthlyRent)}`
+        : '';
+      return `${t(`listings.dealType.${prices.dealType}`)} ${format.money(headlinePrice(prices))}${rent}`;
+    },
+    floor,
+    size: (listing) =>
+      [
+        format.area(listing.areaM2),
+        t('listings.rooms', { count: listing.rooms }),
+        floor(listing.floor),
+      ].join(' · '),
+    station: (station) =>
+      t('listings.stationWalk', {
+        station: names.full(station),
+        minutes: station.walkingMinutes,
+      }),
+  };
+}
