@@ -65,6 +65,7 @@ export async function nearestPoints(
   centre: LatLng,
   search: NearbySearch,
 ): Promise<(MapPoint & { metres: number })[]> {
+  if (search.text && searchKey(search.text) === '') return [];
   const isDense = search.category === 'restaurant';
   for (const share of isDense ? RADIUS_SHARES : []) {
     const points = await pointsWithin(db, centre, {
