@@ -12,7 +12,7 @@ export const CHOSEN_THEMES = [
   'investment',
 ] as const;
 
-const ROOM_THEMES = [
+export const ROOM_THEMES = [
   'one_room',
   'two_rooms',
   'three_rooms',

@@ -100,9 +100,9 @@ function priceOf(field: PriceField): Joi.Schema {
   const dealTypes = LISTING_DEAL_TYPES.filter((dealType) =>
     PRICES_OF[dealType].includes(field),
   );
-  return optional(price).when('dealType', {
+  return price.default(null).when('dealType', {
     is: Joi.valid(...dealTypes).required(),
-    then: unlessDraft(Joi.any()),
+    then: unlessDraft(optional(Joi.any())),
     // A price left over from another deal type is dropped.
     otherwise: Joi.any().empty(Joi.any()),
   });

@@ -6,3 +6,6 @@ export {
   restoreListing,
   setReportCount,
 } from './moderation';
+export { createListing } from './posting';
+export { warmListings } from './search/catalogue';
+export { revalueListings } from './valuations';

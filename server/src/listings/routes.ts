@@ -1,9 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { addBrowseRoutes } from './browse-routes';
+import { addFavouriteRoutes } from './favourite-routes';
+import { addOwnerRoutes } from './owner-routes';
 
 export function addListingsRoutes(
   app: FastifyInstance,
   context: Context,
 ): void {
-  void [app, context];
+  addBrowseRoutes(app, context);
+  addOwnerRoutes(app, context);
+  addFavouriteRoutes(app, context);
 }

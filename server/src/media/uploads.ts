@@ -56,10 +56,10 @@ export async function storePhoto(
   try {
     await writePhotoFiles(context, photo, content);
   } catch (error) {
-    await removePhotoFiles(context, photo);
     await context.store.write((tx) =>
       tx.deleteFrom('photos').where('path', '=', photo.path).execute(),
     );
+    await removePhotoFiles(context, photo);
     throw error;
   }
   return photo.path;

@@ -1,0 +1,306 @@
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { signIn } from '../testing/accounts';
+import { JEONSE_LISTING, postListing, uploadPhoto } from '../testing/listings';
+import { createTestServer } from '../testing/server';
+import { hideListing, restoreListing } from '.';
+import { MAX_DRAFTS } from './posting';
+
+let server, token, photo;
+beforeAll(async () => {
+  server = await createTestServer();
+  ({ token } = await signIn(server));
+  photo = await uploadPhoto(server, token);
+});
+afterAll(() => server.close());
+
+const post = (changes = {}, options = {}) =>
+  server.call('POST', '/listings', {
+    token,
+    body: { ...JEONSE_LISTING, photoPaths: [photo], ...changes },
+    ...options,
+  });
+const patch = (id, body, as = token) =>
+  server.call('PATCH', `/listings/${id}`, { token: as, body });
+const read = (id, as?) => server.call('GET', `/listings/${id}`, { token: as });
+const moderate = (action, id) =>
+  server.context.store.write((tx) => action(tx, id, server.context.now()));
+
+describe('posting', () => {
+  it('publishes a listing and makes its poster a lister, without revealing who', async () => {
+    const poster = await signIn(server, { email: 'poster@example.com' });
+    const { id } = await postListing(server, poster.token, {
+      themes: ['duplex', 'one_room'],
+      deposit: 10_000_000_000,
+    });
+    const response = await read(id);
+    expect(response.json()).toMatchObject({
+      status: 'active',
+      deposit: 10_000_000_000,
+      salePrice: null,
+      themes: ['two_rooms', 'duplex', 'jeonse'],
+    });
+    expect(response.body).not.toContain('poster');
+    expect(
+      (await server.call('GET', '/me', { token: poster.token })).json().role,
+    ).toBe('lister');
+  });
+
+  it.each([
+    ['monthlyRent', { dealType: 'monthly' }],
+    ['monthlyRent', { dealType: 'monthly', monthlyRent: null }],
+    ['salePrice', { dealType: 'presale' }],
+    ['salePrice', { dealType: 'sale' }],
+    ['dealType', { dealType: 'swap' }],
+    ['deposit', { deposit: 0 }],
+    ['deposit', { deposit: 10_000_000_001 }],
+    ['deposit', { deposit: 1.5 }],
+    ['areaM2', { areaM2: 9.99 }],
+    ['areaM2', { areaM2: 300.01 }],
+    ['floor', { floor: 0 }],
+    ['lat', { lat: null }],
+    ['lng', { lng: 2.35 }],
+    ['address', { address: '  ' }],
+    ['regionCode', { regionCode: '11' }],
+    ['regionCode', { regionCode: '99999-화곡동' }],
+    ['photoPaths', { photoPaths: [] }],
+    ['photoPaths', { photoPaths: undefined }],
+    ['photoPaths', { photoPaths: ['https://example.com/a.jpg'] }],
+    ['themes', { themes: ['castle'] }],
+    ['description', { description: 'a\0b' }],
+    ['status', { status: 'closed' }],
+    ['ownerId', { ownerId: 'someone' }],
+  ])('marks %s in %j', async (field, changes) => {
+    const response = await post(changes);
+    expect(response.statusCode).toBe(400);
+    expect(Object.keys(response.json().fields)).toEqual([field]);
+  });
+
+  it('takes 20 photos and no more', async () => {
+    const photoPaths = await Promise.all(
+      Array.from({ length: 21 }, () => uploadPhoto(server, token)),
+    );
+    expect((await post({ photoPaths })).statusCode).toBe(400);
+    expect(
+      (await post({ photoPaths: photoPaths.slice(1) })).json().photoPaths,
+    ).toEqual(photoPaths.slice(1));
+  });
+
+  it('refuses the photo of another user, and stores nothing', async () => {
+    const other = await signIn(server);
+    expect((await post({}, { token: other.token })).json().code).toBe(
+      'unknown_photo',
+    );
+    expect(
+      (await server.call('GET', '/me/listings', { token: other.token })).json()
+        .total,
+    ).toBe(0);
+  });
+
+  it('narrows a district to the neighbourhood that the address names', async () => {
+    expect((await post({ regionCode: '11500' })).json().regionCode).toBe(
+      '11500-화곡동',
+    );
+    expect((await post({ regionCode: '11110' })).json().regionCode).toBe(
+      '11110',
+    );
+  });
+
+  it('makes one listing of a post sent again, with the latest content', async () => {
+    const headers = { 'idempotency-key': 'once' };
+    const twice = await Promise.all([
+      post({}, { headers }),
+      post({}, { headers }),
+    ]);
+    const edited = await post({ rooms: 3 }, { headers });
+    expect(
+      new Set([...twice, edited].map((response) => response.json().id)).size,
+    ).toBe(1);
+    expect(edited.json().rooms).toBe(3);
+
+    const other = await signIn(server);
+    const theirs = await post(
+      { status: 'draft', photoPaths: [] },
+      { headers, token: other.token },
+    );
+    expect(theirs.json().ownerId).toBe(other.user.id);
+  });
+});
+
+describe('drafts', () => {
+  it('may be incomplete, are seen by their owner alone, and publish only when whole', async () => {
+    const draft = (
+      await server.call('POST', '/listings', {
+        token,
+        body: { status: 'draft', dealType: 'jeonse' },
+      })
+    ).json();
+    const moderator = await signIn(server, { role: 'moderator' });
+    expect((await read(draft.id, token)).json()).toMatchObject({
+      status: 'draft',
+      areaM2: null,
+    });
+    expect((await read(draft.id)).statusCode).toBe(404);
+    expect((await read(draft.id, moderator.token)).statusCode).toBe(404);
+    expect(
+      (await patch(draft.id, { status: 'active' })).json().fields,
+    ).toHaveProperty('photoPaths');
+    expect(
+      (
+        await patch(draft.id, {
+          ...JEONSE_LISTING,
+          photoPaths: [photo],
+          status: 'active',
+        })
+      ).statusCode,
+    ).toBe(200);
+    expect((await read(draft.id)).statusCode).toBe(200);
+  });
+
+  it('can be deleted, which a published listing cannot', async () => {
+    const [draft, active] = [
+      (await post({ status: 'draft' })).json(),
+      (await post()).json(),
+    ];
+    expect(
+      (await server.call('DELETE', `/listings/${draft.id}`, { token }))
+        .statusCode,
+    ).toBe(204);
+    expect((await read(draft.id, token)).statusCode).toBe(404);
+    expect(
+      (await server.call('DELETE', `/listings/${active.id}`, { token }))
+        .statusCode,
+    ).toBe(409);
+  });
+
+  it('are limited in number', async () => {
+    const hoarder = await signIn(server);
+    const responses = await Promise.all(
+      Array.from({ length: MAX_DRAFTS + 1 }, () =>
+        server.call('POST', '/listings', {
+          token: hoarder.token,
+          body: { status: 'draft' },
+        }),
+      ),
+    );
+    expect(
+      responses
+        .filter(({ statusCode }) => statusCode !== 201)
+        .map((response) => response.json().code),
+    ).toEqual(['too_many_drafts']);
+  });
+});
+
+describe('editing', () => {
+  it('changes only what is sent, and drops the prices and themes of a former deal type', async () => {
+    const { id } = (
+      await post({ title: '밝은 집', moveInCost: 5_000_000 })
+    ).json();
+    expect(
+      (await patch(id, { dealType: 'sale' })).json().fields,
+    ).toHaveProperty('salePrice');
+    expect(
+      (
+        await patch(id, { dealType: 'sale', salePrice: 3e8, moveInCost: null })
+      ).json(),
+    ).toMatchObject({
+      title: '밝은 집',
+      salePrice: 3e8,
+      deposit: null,
+      moveInCost: null,
+      themes: ['two_rooms'],
+    });
+  });
+
+  it('is for the owner alone', async () => {
+    const { id } = (await post()).json();
+    for (const role of ['seeker', 'moderator'] as const) {
+      const other = await signIn(server, { role });
+      expect(
+        (await patch(id, { status: 'closed' }, other.token)).statusCode,
+      ).toBe(403);
+    }
+  });
+
+  it('closes and reopens, but never goes back to a draft', async () => {
+    const { id } = (await post()).json();
+    await patch(id, { status: 'closed' });
+    expect((await patch(id, { rooms: 1 })).json().status).toBe('closed');
+    expect((await read(id)).json().status).toBe('closed');
+    expect((await patch(id, { status: 'draft' })).statusCode).toBe(409);
+    expect((await patch(id, { status: 'active' })).json().status).toBe(
+      'active',
+    );
+  });
+
+  it('cannot lift a hiding, by any change of status', async () => {
+    const { id } = (await post()).json();
+    await moderate(hideListing, id);
+    const [stranger, moderator] = [
+      await signIn(server),
+      await signIn(server, { role: 'moderator' }),
+    ];
+    expect((await patch(id, { status: 'active' })).statusCode).toBe(403);
+    expect(
+      (await patch(id, { status: 'closed', rooms: 1 })).json(),
+    ).toMatchObject({ status: 'hidden', rooms: 1 });
+    for (const path of [id, `${id}/valuation`]) {
+      const seen = await Promise.all(
+        [undefined, stranger.token, token, moderator.token].map((as) =>
+          read(path, as),
+        ),
+      );
+      expect(seen.map(({ statusCode }) => statusCode)).toEqual([
+        404, 404, 200, 200,
+      ]);
+    }
+    await moderate(restoreListing, id);
+    expect((await read(id)).json().status).toBe('closed');
+  });
+});
+
+describe('favourites', () => {
+  it('belong to one user, keep a closed listing and withhold a hidden one', async () => {
+    const seeker = await signIn(server);
+    const call = (method, path = '') =>
+      server.call(method, `/me/favourites${path}`, { token: seeker.token });
+    const [closed, hidden, draft] = await Promise.all(
+      [{}, {}, { status: 'draft' }].map(
+        async (changes) => (await post(changes)).json().id,
+      ),
+    );
+    for (const id of [closed, closed, hidden])
+      expect((await call('PUT', `/${id}`)).statusCode).toBe(204);
+    expect((await call('PUT', `/${draft}`)).statusCode).toBe(404);
+    await patch(closed, { status: 'closed' });
+    await moderate(hideListing, hidden);
+
+    expect((await call('GET')).json()).toMatchObject({
+      total: 1,
+      items: [{ id: closed, status: 'closed', isFavourite: true }],
+    });
+    expect((await read(closed, token)).json().isFavourite).toBe(false);
+    await call('DELETE', `/${closed}`);
+    expect((await call('GET')).json().total).toBe(0);
+  });
+
+  it('count as interest, as a view by anyone but the owner does', async () => {
+    const { id, ownerId } = (await post({ regionCode: '11440-망원동' })).json();
+    const [viewer, saver] = [await signIn(server), await signIn(server)];
+    await Promise.all([read(id), read(id, token), read(id, viewer.token)]);
+    await server.call('PUT', `/me/favourites/${id}`, { token: saver.token });
+    const interested = async () =>
+      (
+        await server.context.store.db
+          .selectFrom('interest_events')
+          .select('user_id')
+          .where('region_code', '=', '11440-망원동')
+          .execute()
+      )
+        .map((row) => row.user_id)
+        .sort();
+    await expect
+      .poll(interested)
+      .toEqual([viewer.user.id, saver.user.id].sort());
+    expect(await interested()).not.toContain(ownerId);
+  });
+});

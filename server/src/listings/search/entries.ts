@@ -1,0 +1,116 @@
+import type { ListingPrices } from '@villa/domain/api/listings';
+import type { LatLng } from '@villa/domain/distance';
+import { headlinePrice, listingTitle } from '@villa/domain/listings';
+import {
+  ancestorsOf,
+  districtCodeOf,
+  regionLabel,
+} from '@villa/domain/regions';
+import { THEMES, type Theme } from '@villa/domain/themes';
+import { LRUCache } from 'lru-cache';
+import { searchKey } from '../../reference';
+import type { ListingRow } from '../tables';
+
+export const ENTRY_COLUMNS = [
+  'id',
+  'deal_type',
+  'title',
+  'is_new_build',
+  'is_direct_deal',
+  'sale_price',
+  'deposit',
+  'monthly_rent',
+  'area_m2',
+  'rooms',
+  'address',
+  'region_code',
+  'lat',
+  'lng',
+  'themes',
+  'created_at',
+] as const;
+
+type EntryColumn = (typeof ENTRY_COLUMNS)[number];
+type RequiredColumn =
+  'area_m2' | 'rooms' | 'address' | 'region_code' | 'lat' | 'lng';
+export type EntryRow = {
+  [Column in EntryColumn]: Column extends RequiredColumn
+    ? NonNullable<ListingRow[Column]>
+    : ListingRow[Column];
+};
+
+/** Shared by all the entries of a region. */
+export interface EntryRegion {
+  code: string;
+  districtCode: string | null;
+  text: string;
+}
+
+/** What search needs to know of an active listing. */
+export interface Entry extends LatLng, ListingPrices {
+  id: string;
+  price: number;
+  areaM2: number;
+  rooms: number;
+  isNewBuild: boolean;
+  isDirectDeal: boolean;
+  themeBits: number;
+  postedAt: number;
+  region: EntryRegion;
+  text: string;
+}
+
+export function themeBits(themes: readonly Theme[]): number {
+  return themes.reduce((bits, theme) => bits | (1 << THEMES.indexOf(theme)), 0);
+}
+
+const regions = new LRUCache<string, EntryRegion>({
+  max: 20_000,
+  memoMethod: (code): EntryRegion => ({
+    code,
+    districtCode: districtCodeOf(code),
+    text: [
+      regionLabel(code, 'ko'),
+      regionLabel(code, 'en'),
+      ancestorsOf(code)[0]?.nameKo ?? '',
+    ]
+      .map(searchKey)
+      .join(' '),
+  }),
+});
+
+export function entryOf(row: EntryRow): Entry {
+  const {
+    deal_type: dealType,
+    sale_price: salePrice,
+    deposit,
+    monthly_rent: monthlyRent,
+    rooms,
+  } = row;
+  const untitled = { title: null, regionCode: null, rooms, dealType };
+  return {
+    id: row.id,
+    lat: row.lat,
+    lng: row.lng,
+    dealType,
+    salePrice,
+    deposit,
+    monthlyRent,
+    price: headlinePrice({ dealType, salePrice, deposit, monthlyRent }),
+    areaM2: row.area_m2,
+    rooms,
+    isNewBuild: row.is_new_build === 1,
+    isDirectDeal: row.is_direct_deal === 1,
+    themeBits: themeBits(JSON.parse(row.themes) as Theme[]),
+    postedAt: Date.parse(row.created_at),
+    region: regions.memo(row.region_code),
+    text: [
+      row.title ?? '',
+      row.address,
+      listingTitle(untitled, 'ko'),
+      listingTitle(untitled, 'en'),
+    ]
+      .map(searchKey)
+      .join(' '),
+  };
+}

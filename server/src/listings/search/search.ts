@@ -1,0 +1,56 @@
+import type { ListingSort, ListingsResponse } from '@villa/domain/api/listings';
+import { metresBetween, type LatLng } from '@villa/domain/distance';
+import type { ListingSearch } from '@villa/domain/schemas/listing-search';
+import type { Context } from '../../context';
+import type { Caller } from '../../http/access';
+import { invalidInput } from '../../http/errors';
+import { loadNetwork } from '../../reference';
+import { positionOf, readActiveViews } from '../views';
+import { activeEntries } from './catalogue';
+import { clustersOf } from './clusters';
+import { filtersOf } from './filters';
+import { pageByRank, type Rank } from './ranking';
+
+function rankBy(sort: ListingSort, origin: LatLng | null): Rank {
+  if (sort === 'newest') return (entry) => -entry.postedAt;
+  if (sort === 'price') return (entry) => entry.price;
+  if (sort === 'price_desc') return (entry) => -entry.price;
+  if (!origin)
+    throw invalidInput({
+      sort: 'sort by distance needs lat and lng, or a stationId',
+    });
+  return (entry) => metresBetween(origin, entry);
+}
+
+export async function searchListings(
+  { store }: Context,
+  search: ListingSearch,
+  caller: Caller | null,
+): Promise<ListingsResponse> {
+  const { bbox, page, pageSize } = search;
+  const { stations } = await store.read(loadNetwork);
+  const filters = filtersOf(search, stations);
+  const origin =
+    positionOf(search) ??
+    stations.find(({ id }) => id === search.stationId) ??
+    null;
+  const rank = rankBy(search.sort, origin);
+
+  const found = filters.reduce(
+    (entries, passes) => entries.filter(passes),
+    await activeEntries(store),
+  );
+  const items = await readActiveViews(
+    store,
+    pageByRank(found, rank, search),
+    caller,
+    origin,
+  );
+  return {
+    items,
+    total: found.length,
+    page,
+    pageSize,
+    ...(bbox && { clusters: clustersOf(found, bbox) }),
+  };
+}

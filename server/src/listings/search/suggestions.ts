@@ -1,0 +1,56 @@
+import type { SuggestionsResponse } from '@villa/domain/api/listings';
+import { metresBetween } from '@villa/domain/distance';
+import type { SuggestionsQuery } from '@villa/domain/schemas/listing-search';
+import { THEMES } from '@villa/domain/themes';
+import { readUser } from '../../accounts';
+import type { Context } from '../../context';
+import type { Caller } from '../../http/access';
+import { positionOf, readActiveViews } from '../views';
+import { activeEntries } from './catalogue';
+import { themeBits, type Entry } from './entries';
+import { inRegions } from './filters';
+import { pageByRank } from './ranking';
+
+// Closeness is worth 1 on the spot and half of that at this distance.
+const HALF_SCORE_METRES = 5000;
+const REGION_SCORE = 0.6;
+const ALL_THEMES_SCORE = 0.4;
+
+export async function suggestListings(
+  { store }: Context,
+  query: SuggestionsQuery,
+  caller: Caller | null,
+): Promise<SuggestionsResponse> {
+  const user = caller && (await readUser(store.db, caller.id));
+  const themes = THEMES.filter((theme) => user?.interestThemes.includes(theme));
+  const themeMasks = themes.map((theme) => themeBits([theme]));
+  const matchesRegion = inRegions(user?.interestRegions ?? []);
+  const origin = positionOf(query);
+
+  const score = (entry: Entry): number =>
+    (origin ? 1 / (1 + metresBetween(origin, entry) / HALF_SCORE_METRES) : 0) +
+    (matchesRegion(entry) ? REGION_SCORE : 0) +
+    themeMasks.reduce(
+      (sum, mask) =>
+        entry.themeBits & mask ? sum + ALL_THEMES_SCORE / themes.length : sum,
+      0,
+    );
+
+  const presales = (await activeEntries(store)).filter(
+    ({ dealType }) => dealType === 'presale',
+  );
+  const best = pageByRank(presales, (entry) => -score(entry), query);
+  const views = await readActiveViews(store, best, caller, origin);
+  return {
+    items: views.map((view) => ({
+      ...view,
+      matchesRegion: best.some(
+        (entry) => entry.id === view.id && matchesRegion(entry),
+      ),
+      matchedThemes: themes.filter((theme) => view.themes.includes(theme)),
+    })),
+    total: presales.length,
+    page: query.page,
+    pageSize: query.pageSize,
+  };
+}

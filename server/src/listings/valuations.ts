@@ -1,0 +1,130 @@
+import type { Listing, ValuationResponse } from '@villa/domain/api/listings';
+import { koreanMonth, yearOf } from '@villa/domain/months';
+import { neighbourhoodNameOf } from '@villa/domain/regions';
+import { COMPARABLE_AREA_SHARE } from '@villa/domain/valuation';
+import type { Context } from '../context';
+import { figuresVersion } from '../db/figures-version';
+import { insertRows } from '../db/insert-rows';
+import type { Reader, Writer } from '../db/store';
+import { createValuer } from '../market';
+import { findListings } from './find';
+import type { ValuationRow } from './tables';
+import { explainValuation } from './valuation-text';
+
+// Small enough that a lister's own write waits only a moment behind each batch.
+const BATCH_SIZE = 500;
+
+function basisOf({ dealType }: Listing): ValuationResponse['basis'] {
+  return dealType === 'jeonse' ? 'jeonse' : 'sale';
+}
+
+/** A stored valuation holds for one set of deals and one month, since its window and ages count from today. */
+async function currentVersion(db: Reader, now: Date): Promise<string> {
+  return `${await figuresVersion(db)} ${koreanMonth(now)}`;
+}
+
+async function appraiseAll(
+  db: Reader,
+  listings: readonly Listing[],
+  now: Date,
+): Promise<ValuationRow[]> {
+  const valuer = createValuer(db, now);
+  const version = await currentVersion(db, now);
+  const rows: ValuationRow[] = [];
+  for (const listing of listings) {
+    const { window, ...appraisal } = await valuer.value({
+      regionCode: listing.regionCode,
+      dealType: basisOf(listing),
+      areaM2: listing.areaM2,
+      builtYear: listing.isNewBuild
+        ? yearOf(koreanMonth(now))
+        : listing.builtYear,
+    });
+    // A whole district is too wide to compare within.
+    const { band, comparableCount } = neighbourhoodNameOf(listing.regionCode)
+      ? appraisal
+      : { band: null, comparableCount: 0 };
+    rows.push({
+      listing_id: listing.id,
+      low_krw: band && Math.round(band.lowKRW),
+      mid_krw: band && Math.round(band.midKRW),
+      high_krw: band && Math.round(band.highKRW),
+      comparable_count: comparableCount,
+      from_month: window.from,
+      to_month: window.to,
+      figures_version: version,
+      computed_at: now.toISOString(),
+    });
+  }
+  return rows;
+}
+
+/** Values those of the listings that are published. */
+export async function storeValuations(
+  tx: Writer,
+  ids: readonly string[],
+  now: Date,
+): Promise<void> {
+  const byId = await findListings(tx, ids);
+  const published = ids
+    .map((id) => byId.get(id))
+    .filter(
+      (listing): listing is Listing => !!listing && listing.status !== 'draft',
+    );
+  await tx.deleteFrom('valuations').where('listing_id', 'in', ids).execute();
+  await insertRows(tx, 'valuations', await appraiseAll(tx, published, now));
+}
+
+/** Brings every stored valuation up to date after an import, and returns how many it recomputed. */
+export async function revalueListings({
+  store,
+  now,
+}: Context): Promise<number> {
+  const version = await currentVersion(store.db, now());
+  const stale = await store.db
+    .selectFrom('listings')
+    .innerJoin('valuations', 'listing_id', 'id')
+    .select('id')
+    .where('figures_version', '!=', version)
+    .orderBy('region_code')
+    .execute();
+  for (let start = 0; start < stale.length; start += BATCH_SIZE) {
+    const ids = stale.slice(start, start + BATCH_SIZE).map(({ id }) => id);
+    await store.write((tx) => storeValuations(tx, ids, now()));
+  }
+  return stale.length;
+}
+
+/** The stored valuation, or a fresh one while the stored one waits for its turn after an import. */
+export async function readValuation(
+  db: Reader,
+  listing: Listing,
+  now: Date,
+): Promise<ValuationResponse> {
+  const stored = await db
+    .selectFrom('valuations')
+    .selectAll()
+    .where('listing_id', '=', listing.id)
+    .where('figures_version', '=', await currentVersion(db, now))
+    .executeTakeFirst();
+  const row =
+    stored ?? ((await appraiseAll(db, [listing], now))[0] as ValuationRow);
+  const areaTimes = (factor: number): number =>
+    Number((listing.areaM2 * factor).toFixed(2));
+  const valuation = {
+    listingId: listing.id,
+    lowKRW: row.low_krw,
+    midKRW: row.mid_krw,
+    highKRW: row.high_krw,
+    comparableCount: row.comparable_count,
+    computedAt: row.computed_at,
+    basis: basisOf(listing),
+    regionCode: listing.regionCode,
+    fromMonth: row.from_month,
+    toMonth: row.to_month,
+    minAreaM2: areaTimes(1 - COMPARABLE_AREA_SHARE),
+    maxAreaM2: areaTimes(1 + COMPARABLE_AREA_SHARE),
+    ageAdjusted: listing.isNewBuild || listing.builtYear !== null,
+  };
+  return { ...valuation, explanation: explainValuation(valuation) };
+}
