@@ -25,23 +25,28 @@ export function fitOf(
   { script, text }: TypedText,
   { spellings, parentSpellings }: Named,
 ): Fit {
+  const fitWithout = (parent: Spellings, rest: string): Fit =>
+    fitOf(
+      { script, text: rest },
+      {
+        spellings,
+        parentSpellings: parentSpellings.filter((other) => other !== parent),
+      },
+    );
+
   let best = fitOfName(text, spellings[script]);
   for (const parent of parentSpellings) {
     for (const name of parent[script]) {
-      const isBefore = text.startsWith(name);
-      if (name === '' || !(isBefore || text.endsWith(name))) continue;
-      const rest = isBefore
-        ? text.slice(name.length)
-        : text.slice(0, -name.length);
-      const fit = fitOf(
-        { script, text: rest },
-        {
-          spellings,
-          parentSpellings: parentSpellings.filter((other) => other !== parent),
-        },
-      );
-      // A name that another follows is complete, so it cannot be just a beginning.
-      if (fit < best && (isBefore || fit === Fit.whole)) best = fit;
+      // A name that another follows is complete, so a mere beginning will not do.
+      if (
+        text.endsWith(name) &&
+        fitWithout(parent, text.slice(0, -name.length)) === Fit.whole
+      )
+        return Fit.whole;
+      const fit = text.startsWith(name)
+        ? fitWithout(parent, text.slice(name.length))
+        : Fit.none;
+      if (fit < best) best = fit;
     }
   }
   return best;

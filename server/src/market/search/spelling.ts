@@ -33,7 +33,7 @@ function bare(text: string): string {
   return text.toLowerCase().replace(/[^a-z0-9가-힣ㄱ-ㅣ]/g, '');
 }
 
-// Letters make a half-typed syllable a prefix: 화고 and 홖 both begin 화곡.
+// Letters make a half-typed syllable a prefix: 화고 and 확 both begin 화곡.
 function letters(text: string): string {
   return disassemble(bare(text));
 }
