@@ -78,7 +78,8 @@ export const en = {
       'An estimate needs {{needed}} deals of a similar size in {{region}} since {{from}}. Found: {{found}}.',
     basis:
       'The median of {{found}} deals of {{minArea}} to {{maxArea}} in {{region}}, {{from}} to {{to}}.',
-    aged: 'Each is adjusted by 1% a year for the building’s age.',
+    agedBasis:
+      'The median of {{found}} deals of {{minArea}} to {{maxArea}} in {{region}}, {{from}} to {{to}}, adjusted by 1% a year for building age.',
     spread:
       'The band is the middle half of those deals, so about half of homes lie outside it.',
   },
@@ -190,7 +191,8 @@ export const ko: Translation<typeof en> = {
       '{{from}} 이후 {{region}}의 비슷한 면적 거래가 {{found}}건입니다. {{needed}}건부터 추정할 수 있습니다.',
     basis:
       '{{from}}~{{to}} {{region}}의 {{minArea}}~{{maxArea}} 실거래 {{found}}건의 중앙값입니다.',
-    aged: '건물 연식 차이를 연 1%씩 반영했습니다.',
+    agedBasis:
+      '{{from}}~{{to}} {{region}}의 {{minArea}}~{{maxArea}} 실거래 {{found}}건에 연식 차이를 연 1%씩 반영한 중앙값입니다.',
     spread:
       '범위는 비교 거래의 가운데 절반이므로, 집의 절반가량은 이 범위를 벗어납니다.',
   },

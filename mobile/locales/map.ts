@@ -17,6 +17,7 @@ export const en = {
   noneNearStation: 'No listings within 1 km',
   noneHint: 'Try another place or fewer filters.',
   sameSpot: 'Listings at this spot',
+  preview: 'Preview',
   chosenSpot: 'Chosen position',
 };
 
@@ -38,5 +39,6 @@ export const ko: Translation<typeof en> = {
   noneNearStation: '1km 안에 매물이 없습니다',
   noneHint: '다른 곳을 보거나 조건을 줄여 보세요.',
   sameSpot: '이 위치의 매물',
+  preview: '미리 보기',
   chosenSpot: '선택한 위치',
 };

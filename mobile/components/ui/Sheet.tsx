@@ -97,6 +97,7 @@ export function Sheet({
               <View style={[styles.fill, styles.content]}>{children}</View>
             ) : (
               <ScrollView
+                key={title}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, styles.scrolled]}

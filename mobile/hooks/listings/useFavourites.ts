@@ -1,16 +1,21 @@
 import {
   useMutation,
   useQueryClient,
+  type InfiniteData,
+  type QueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import type { ListingView } from '@villa/domain/api/listings';
+import type {
+  FavouritesResponse,
+  ListingView,
+} from '@villa/domain/api/listings';
 import { MAX_PAGE_SIZE } from '@villa/domain/api/paging';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { api } from '@/lib/api';
 import type { ApiFailure } from '@/lib/failure';
 import { useUser } from '@/stores/session';
 
-export const FAVOURITES_KEY = ['listings', 'favourites'];
+const FAVOURITES_KEY = ['listings', 'favourites'];
 
 export function useFavourites(): PagedQuery<ListingView> {
   return usePagedQuery({
@@ -21,6 +26,22 @@ export function useFavourites(): PagedQuery<ListingView> {
     background: true,
     meta: { persist: true, essential: true, account: true },
   });
+}
+
+export function savedFavourite(
+  client: QueryClient,
+  id: string,
+): { listing: ListingView; at: number } | undefined {
+  const saved = client
+    .getQueryCache()
+    .find<InfiniteData<FavouritesResponse>>({
+      queryKey: FAVOURITES_KEY,
+      exact: false,
+    })?.state;
+  const listing = saved?.data?.pages
+    .flatMap(({ items }) => items)
+    .find((item) => item.id === id);
+  return saved && listing && { listing, at: saved.dataUpdatedAt };
 }
 
 interface FavouriteChange {

@@ -1,0 +1,89 @@
+import type { BoundingBox } from '@villa/domain/distance';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LocationNotice } from '@/components/map/LocationNotice';
+import { MapCanvas } from '@/components/map/MapCanvas';
+import { MapFilters } from '@/components/map/MapFilters';
+import { MapStatus } from '@/components/map/MapStatus';
+import { SelectionSheet } from '@/components/map/SelectionSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { space } from '@/constants/theme';
+import { useMapFocus } from '@/hooks/map/useMapFocus';
+import { useMapLayers } from '@/hooks/map/useMapLayers';
+import { useMapMarkers } from '@/hooks/map/useMapMarkers';
+import { useDebounced } from '@/hooks/useDebounced';
+import type { MapSelection } from '@/utils/map-selection';
+import {
+  kindQuery,
+  NO_FILTERS,
+  type KindFilters,
+} from '@/utils/search-filters';
+
+const SETTLE_MS = 120;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  top: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    gap: space.xs,
+    pointerEvents: 'box-none',
+  },
+  locate: { position: 'absolute', right: space.md, bottom: 36 },
+});
+
+export default function MapScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [area, setArea] = useState<BoundingBox | null>(null);
+  const [filters, setFilters] = useState<KindFilters>(NO_FILTERS);
+  const [selection, setSelection] = useState<MapSelection | null>(null);
+  const layers = useMapLayers(
+    useDebounced(area, SETTLE_MS),
+    kindQuery(filters),
+  );
+  const camera = useMapFocus(layers.fallbackArea);
+  const markers = useMapMarkers(
+    layers.data,
+    selection,
+    ({ select, moveTo }) => {
+      setSelection(select ?? null);
+      if (moveTo) camera.moveTo(moveTo);
+      else camera.hold();
+    },
+  );
+  const deselect = (): void => setSelection(null);
+
+  return (
+    <View style={styles.screen}>
+      <MapCanvas
+        focus={camera.focus}
+        markers={markers}
+        onAreaChange={setArea}
+        onDrag={camera.hold}
+        onPress={deselect}
+      />
+      <View style={styles.top}>
+        <MapFilters value={filters} onChange={setFilters} />
+        <LocationNotice onRetry={camera.moveToDevice} />
+        <MapStatus layers={layers} />
+      </View>
+      <View style={styles.locate}>
+        <IconButton
+          icon="locate"
+          variant="floating"
+          color="brandText"
+          label={t('map.myLocation')}
+          onPress={camera.moveToDevice}
+        />
+      </View>
+      {selection && (
+        <SelectionSheet
+          selection={selection}
+          filters={kindQuery(filters)}
+          onClose={deselect}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { LISTING_SORTS, type ListingSort } from '@villa/domain/api/listings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListingList } from '@/components/listings/ListingList';
+import { LocationNotice } from '@/components/map/LocationNotice';
+import { FilterSheet } from '@/components/search/FilterSheet';
+import {
+  scopeQuery,
+  SearchScope,
+  WHOLE_COUNTRY,
+} from '@/components/search/SearchScope';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Layout';
+import { Pill, PillRow } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useListingSearch } from '@/hooks/listings/useListingSearch';
+import { useDebounced } from '@/hooks/useDebounced';
+import { locate, useLocation } from '@/stores/location';
+import {
+  countFilters,
+  filterQuery,
+  NO_FILTERS,
+  sortQuery,
+} from '@/utils/search-filters';
+
+export default function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [scope, setScope] = useState(WHOLE_COUNTRY);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [wantedSort, setWantedSort] = useState<ListingSort>('newest');
+  const [filtering, setFiltering] = useState(false);
+  const { position } = useLocation();
+  const place = scopeQuery({ ...scope, text: useDebounced(scope.text) });
+  const order = sortQuery(wantedSort, place, position);
+  const query = useListingSearch({
+    ...place,
+    ...filterQuery(filters),
+    ...order,
+  });
+  const held = countFilters(filters);
+
+  const askForPosition = (): void => void locate({ ask: true });
+  const sortBy = (sort: ListingSort): void => {
+    setWantedSort(sort);
+    if (sort === 'distance' && !place.stationId) askForPosition();
+  };
+
+  const header = (
+    <>
+      <SearchScope value={scope} onChange={setScope} />
+      <PillRow
+        bleed
+        label={t('search.sort.label')}
+        options={LISTING_SORTS.map((value) => ({
+          value,
+          label: t(`search.sort.${value}`),
+        }))}
+        value={order.sort}
+        onChange={sortBy}
+      />
+      {order.sort !== wantedSort && <LocationNotice onRetry={askForPosition} />}
+      <Row spread>
+        <Text bold role="status">
+          {query.data && t('map.listings', { count: query.data.total })}
+        </Text>
+        <Pill
+          role="button"
+          icon="options-outline"
+          label={held ? t('search.filtersOn', { held }) : t('search.filters')}
+          selected={held > 0}
+          onPress={() => setFiltering(true)}
+        />
+      </Row>
+    </>
+  );
+  const clear = held
+    ? { label: t('search.clearFilters'), onPress: () => setFilters(NO_FILTERS) }
+    : undefined;
+
+  return (
+    <>
+      <ListingList
+        query={query}
+        header={header}
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title={t('search.empty')}
+            hint={t('search.emptyHint')}
+            action={clear}
+          />
+        }
+      />
+      {filtering && (
+        <FilterSheet
+          value={filters}
+          onClose={() => setFiltering(false)}
+          onApply={(next) => {
+            setFilters(next);
+            setFiltering(false);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PositionPicker } from '@/components/map/PositionPicker';
+import { AddressSearch } from '@/components/nearby/AddressSearch';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormError } from '@/components/ui/FormError';
+import { PageTitle } from '@/components/ui/PageTitle';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import {
+  useSaveWorkplace,
+  useWorkplace,
+  type Workplace,
+} from '@/hooks/nearby/useWorkplace';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { goBack } from '@/lib/navigation';
+
+export default function CommuteScreen(): ReactElement {
+  const { t } = useTranslation();
+  const saved = useWorkplace();
+  const [picked, setPicked] = useState<Workplace | null>(null);
+  const saving = useSaveWorkplace();
+  const requireSignIn = useRequireSignIn();
+  const workplace = picked ?? saved;
+  const save = (value: Workplace | null): void =>
+    requireSignIn(() => saving.mutate(value, { onSuccess: goBack }));
+
+  const footer = (
+    <>
+      <FormError error={saving.error} />
+      <Button
+        label={t('nearby.commute.save')}
+        disabled={!picked}
+        loading={saving.isPending}
+        onPress={() => save(picked)}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <PageTitle title={t('common.screens.commute')} />
+      <Text color="secondary">{t('nearby.commute.invite')}</Text>
+      <AddressSearch
+        label={t('nearby.commute.search')}
+        onPick={({ lat, lng, name }) => setPicked({ lat, lng, label: name })}
+      />
+      {workplace && (
+        <Card title={workplace.label} subtitle={t('nearby.commute.adjust')}>
+          <PositionPicker
+            position={workplace}
+            onChange={(position) => setPicked({ ...workplace, ...position })}
+          />
+        </Card>
+      )}
+      {saved && (
+        <Button
+          variant="danger"
+          label={t('nearby.commute.remove')}
+          disabled={saving.isPending}
+          onPress={() => save(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import type { ListingView } from '@villa/domain/api/listings';
+import { headlinePrice } from '@villa/domain/listings';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useValuation } from '@/hooks/listings/useListing';
+import { useListingWords } from '@/hooks/listings/useListingWords';
+import { useFormat } from '@/hooks/useFormat';
+import { makeStyles } from '@/hooks/useTheme';
+import { CompareHead, type Compared } from './CompareHead';
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { padding: space.md, paddingTop: 0 },
+  fact: {
+    gap: space.xs,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  cells: { flexDirection: 'row', gap: space.sm },
+  cell: { flex: 1 },
+}));
+
+function Value({ text, note }: { text: string; note?: string }): ReactElement {
+  return (
+    <>
+      <Text variant="small" bold>
+        {text}
+      </Text>
+      {note !== undefined && (
+        <Text variant="caption" color="secondary">
+          {note}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function ValuationCell({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { data, error } = useValuation(id);
+  if (!data)
+    return error ? (
+      <Value text={t(`common.failure.${error.kind}.title`)} />
+    ) : (
+      <Skeleton />
+    );
+  if (data.midKRW === null)
+    return <Value text={t('listings.valuation.notEnough')} />;
+  return (
+    <Value
+      text={money(data.midKRW)}
+      note={t(`listings.valuation.${data.basis}`)}
+    />
+  );
+}
+
+export function CompareTable({
+  columns,
+}: {
+  columns: Compared[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useListingWords();
+  const styles = useStyles();
+
+  const facts: [string, (listing: ListingView) => ReactNode][] = [
+    [
+      t('listings.field.price'),
+      (listing) => <Value text={words.price(listing)} />,
+    ],
+    [
+      t('listings.field.areaM2'),
+      ({ areaM2, rooms }) => (
+        <Value
+          text={format.area(areaM2)}
+          note={t('listings.rooms', { count: rooms })}
+        />
+      ),
+    ],
+    [
+      t('listings.compare.unitPrice', { unit: format.unitSymbol }),
+      (listing) => (
+        <Value
+          text={format.unitAmount(headlinePrice(listing) / listing.areaM2)}
+          note={
+            listing.salePrice === null ? t('listings.field.deposit') : undefined
+          }
+        />
+      ),
+    ],
+    [t('listings.compare.valuation'), ({ id }) => <ValuationCell id={id} />],
+    [
+      t('listings.compare.station'),
+      ({ nearestStation }) => (
+        <Value
+          text={
+            nearestStation
+              ? words.station(nearestStation)
+              : t('listings.compare.noStation')
+          }
+        />
+      ),
+    ],
+  ];
+  const cells = (draw: (column: Compared) => ReactNode): ReactElement => (
+    <View style={styles.cells}>
+      {columns.map((column) => (
+        <View key={column.id} style={styles.cell}>
+          {draw(column)}
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <Card style={styles.card}>
+      {cells((column) => (
+        <CompareHead {...column} />
+      ))}
+      {facts.map(([label, draw]) => (
+        <View key={label} style={styles.fact}>
+          <Text
+            variant="caption"
+            color="secondary"
+            role="heading"
+            aria-level={2}
+          >
+            {label}
+          </Text>
+          {cells(({ listing }) => listing && draw(listing))}
+        </View>
+      ))}
+    </Card>
+  );
+}

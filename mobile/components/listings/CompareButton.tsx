@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { COMPARE_LIMIT, toggleCompared, useCompare } from '@/stores/compare';
+
+export function CompareButton({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const { ids } = useCompare();
+  const [refused, setRefused] = useState(false);
+  const held = ids.includes(id);
+  return (
+    <Column gap="sm">
+      {refused && ids.length === COMPARE_LIMIT && (
+        <Notice
+          tone="caution"
+          text={t('listings.compare.full', { limit: COMPARE_LIMIT })}
+        />
+      )}
+      <Row>
+        <Button
+          compact
+          variant="secondary"
+          icon={held ? 'checkmark' : 'git-compare-outline'}
+          label={t(held ? 'listings.compare.remove' : 'listings.compare.add')}
+          style={{ flex: 1 }}
+          onPress={() => setRefused(!toggleCompared(id))}
+        />
+        {ids.length > 0 && (
+          <Button
+            compact
+            variant="brand"
+            label={t('listings.compare.open', {
+              held: ids.length,
+              limit: COMPARE_LIMIT,
+            })}
+            onPress={() => router.push('/compare')}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}

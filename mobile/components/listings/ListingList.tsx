@@ -1,0 +1,27 @@
+import type { ListingView } from '@villa/domain/api/listings';
+import type { ReactElement, ReactNode } from 'react';
+import { PagedList } from '@/components/ui/PagedList';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { ListingCard } from './ListingCard';
+
+interface ListingListProps<Item> {
+  query: PagedQuery<Item>;
+  empty: ReactElement;
+  header?: ReactNode;
+  tagsOf?: (listing: Item) => ReactNode;
+}
+
+export function ListingList<Item extends ListingView>({
+  tagsOf,
+  ...list
+}: ListingListProps<Item>): ReactElement {
+  return (
+    <PagedList
+      {...list}
+      keyOf={({ id }) => id}
+      renderItem={(listing) => (
+        <ListingCard listing={listing} tags={tagsOf?.(listing)} />
+      )}
+    />
+  );
+}

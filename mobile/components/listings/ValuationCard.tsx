@@ -1,0 +1,145 @@
+import type { Listing, ValuationResponse } from '@villa/domain/api/listings';
+import { findRegion, regionName } from '@villa/domain/regions';
+import { MIN_COMPARABLES } from '@villa/domain/valuation';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { QueryState } from '@/components/ui/QueryState';
+import { SkeletonBlocks } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useValuation } from '@/hooks/listings/useListing';
+import { useFormat } from '@/hooks/useFormat';
+import { makeStyles } from '@/hooks/useTheme';
+
+const useStyles = makeStyles(({ colors }) => ({
+  band: {
+    height: 8,
+    marginVertical: 4,
+    marginHorizontal: 8,
+    borderRadius: 4,
+    backgroundColor: colors.brand,
+    justifyContent: 'center',
+  },
+  middle: {
+    position: 'absolute',
+    width: 16,
+    height: 16,
+    marginLeft: -8,
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.accent,
+  },
+}));
+
+function Estimate({
+  valuation,
+  region,
+}: {
+  valuation: ValuationResponse;
+  region: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { lowKRW, midKRW, highKRW } = valuation;
+  const facts = {
+    region,
+    needed: MIN_COMPARABLES,
+    found: format.count(valuation.comparableCount),
+    from: format.month(valuation.fromMonth),
+    to: format.month(valuation.toMonth),
+    minArea: format.area(valuation.minAreaM2),
+    maxArea: format.area(valuation.maxAreaM2),
+  };
+
+  if (lowKRW === null || midKRW === null || highKRW === null) {
+    return (
+      <Column gap="xs">
+        <Text bold>{t('listings.valuation.notEnough')}</Text>
+        <Text variant="small" color="secondary">
+          {t('listings.valuation.tooFew', facts)}
+        </Text>
+      </Column>
+    );
+  }
+  const middleShare =
+    highKRW > lowKRW ? (midKRW - lowKRW) / (highKRW - lowKRW) : 0.5;
+  return (
+    <Column gap="sm">
+      <Text variant="figure" color="brandText">
+        {format.money(midKRW)}
+      </Text>
+      <View style={styles.band}>
+        <View style={[styles.middle, { left: `${middleShare * 100}%` }]} />
+      </View>
+      <Row spread wrap>
+        <Text
+          variant="small"
+          bold
+        >{`${t('listings.valuation.low')} ${format.money(lowKRW)}`}</Text>
+        <Text
+          variant="small"
+          bold
+        >{`${t('listings.valuation.high')} ${format.money(highKRW)}`}</Text>
+      </Row>
+      <Text variant="small" color="secondary">
+        {t(
+          valuation.ageAdjusted
+            ? 'listings.valuation.agedBasis'
+            : 'listings.valuation.basis',
+          facts,
+        )}{' '}
+        {t('listings.valuation.spread')}
+      </Text>
+    </Column>
+  );
+}
+
+export function ValuationCard({
+  listing: { id, dealType, regionCode },
+}: {
+  listing: Listing;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const query = useValuation(id);
+  const place = findRegion(regionCode);
+  const region = place ? regionName(place, language) : regionCode;
+  const jeonse = dealType === 'jeonse';
+  return (
+    <Card
+      title={t(
+        jeonse ? 'listings.valuation.jeonse' : 'listings.valuation.sale',
+      )}
+      testID="valuation"
+    >
+      <QueryState
+        quiet
+        query={query}
+        skeleton={<SkeletonBlocks heights={[96]} />}
+      >
+        {(valuation) => <Estimate valuation={valuation} region={region} />}
+      </QueryState>
+      <Button
+        compact
+        variant="secondary"
+        icon="pricetag-outline"
+        label={t('listings.detail.regionPrices', { region })}
+        onPress={() =>
+          router.push({
+            pathname: '/prices',
+            params: {
+              regionCode,
+              category: jeonse ? 'old_jeonse' : 'old_sale',
+            },
+          })
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,120 @@
+import type { ListingsQuery } from '@villa/domain/api/listings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { CompareButton } from '@/components/listings/CompareButton';
+import { ListingCard } from '@/components/listings/ListingCard';
+import { ListingList } from '@/components/listings/ListingList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { QueryState } from '@/components/ui/QueryState';
+import { SkeletonBlocks } from '@/components/ui/Skeleton';
+import { space } from '@/constants/theme';
+import { useListing } from '@/hooks/listings/useListing';
+import { useListingSearch } from '@/hooks/listings/useListingSearch';
+import { useSubwayNames } from '@/hooks/nearby/useSubwayNames';
+import { bboxParam } from '@/utils/map-area';
+import type { MapSelection } from '@/utils/map-selection';
+import { MapSheet } from './MapSheet';
+
+interface SelectionSheetProps {
+  selection: MapSelection;
+  filters: ListingsQuery;
+  onClose: () => void;
+}
+
+/** Short enough to leave the centre of the map, where the station is, in view. */
+const LIST_SHARE_OF_WINDOW = 0.3;
+
+function Preview({ id }: { id: string }): ReactElement {
+  const query = useListing(id);
+  return (
+    <Column style={{ padding: space.lg, paddingTop: 0 }}>
+      <QueryState
+        quiet
+        query={query}
+        skeleton={<SkeletonBlocks heights={[196]} />}
+      >
+        {(listing) =>
+          listing.status !== 'draft' && (
+            <ListingCard
+              listing={listing}
+              footer={<CompareButton key={id} id={id} />}
+            />
+          )
+        }
+      </QueryState>
+    </Column>
+  );
+}
+
+function Listings({
+  params,
+  emptyTitle,
+}: {
+  params: ListingsQuery;
+  emptyTitle: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const query = useListingSearch(params);
+  const { height } = useWindowDimensions();
+  return (
+    <View style={{ height: height * LIST_SHARE_OF_WINDOW }}>
+      <ListingList
+        query={query}
+        empty={
+          <EmptyState
+            icon="home-outline"
+            title={emptyTitle}
+            hint={t('map.noneHint')}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+export function SelectionSheet({
+  selection,
+  filters,
+  onClose,
+}: SelectionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const names = useSubwayNames();
+  switch (selection.kind) {
+    case 'listing':
+      return (
+        <MapSheet title={t('map.preview')} onClose={onClose}>
+          <Preview id={selection.id} />
+        </MapSheet>
+      );
+    case 'station':
+      return (
+        <MapSheet
+          scrolls
+          title={t('map.nearStation', {
+            station: names.full(selection.station),
+          })}
+          onClose={onClose}
+        >
+          <Listings
+            params={{
+              ...filters,
+              stationId: selection.station.id,
+              sort: 'distance',
+            }}
+            emptyTitle={t('map.noneNearStation')}
+          />
+        </MapSheet>
+      );
+    case 'spot':
+      return (
+        <MapSheet scrolls title={t('map.sameSpot')} onClose={onClose}>
+          <Listings
+            params={{ ...filters, bbox: bboxParam(selection.bounds) }}
+            emptyTitle={t('search.empty')}
+          />
+        </MapSheet>
+      );
+  }
+}

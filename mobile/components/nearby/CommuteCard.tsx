@@ -1,0 +1,129 @@
+import type { RouteLeg } from '@villa/domain/api/nearby';
+import { metresBetween, type LatLng } from '@villa/domain/distance';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { SkeletonBlocks } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useRoute } from '@/hooks/nearby/useNearby';
+import { useSubwayNames } from '@/hooks/nearby/useSubwayNames';
+import { useWorkplace } from '@/hooks/nearby/useWorkplace';
+import { useFormat } from '@/hooks/useFormat';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+
+function Leg({ leg }: { leg: RouteLeg }): ReactElement {
+  const { t } = useTranslation();
+  const { distance } = useFormat();
+  const names = useSubwayNames();
+  const value = t('nearby.commute.minutes', { minutes: leg.minutes });
+  if (leg.mode === 'walk')
+    return (
+      <ListRow
+        icon="walk-outline"
+        title={`${t('nearby.commute.onFoot')} ${distance(leg.metres)}`}
+        value={value}
+      />
+    );
+  return (
+    <ListRow
+      icon="subway-outline"
+      title={`${names.short(leg.from)} → ${names.short(leg.to)}`}
+      subtitle={t('nearby.commute.stops', {
+        line: names.line(leg.line),
+        count: leg.stops,
+      })}
+      value={value}
+    />
+  );
+}
+
+function Route({
+  home,
+  workplace,
+}: {
+  home: LatLng;
+  workplace: LatLng;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { distance, date } = useFormat();
+  const { data: route, isPending } = useRoute(home, workplace);
+  if (isPending) return <SkeletonBlocks heights={[72]} />;
+  if (!route?.available) {
+    return (
+      <Column gap="xs">
+        <Text bold>
+          {t('nearby.commute.straightLine', {
+            distance: distance(metresBetween(home, workplace)),
+          })}
+        </Text>
+        <Text variant="small" color="secondary">
+          {t('nearby.commute.unavailable')}
+        </Text>
+      </Column>
+    );
+  }
+  return (
+    <Column gap="none">
+      <Text variant="figure" color="brandText">
+        {t('nearby.commute.minutes', { minutes: route.minutes })}
+      </Text>
+      <Text variant="small">
+        {t('nearby.commute.summary', {
+          distance: distance(route.metres),
+          count: route.changes,
+        })}
+      </Text>
+      {route.legs.map((leg, index) => (
+        <Leg key={index} leg={leg} />
+      ))}
+      <Text variant="caption" color="secondary">
+        {t('nearby.commute.estimate', { date: date(route.departsAt) })}
+      </Text>
+    </Column>
+  );
+}
+
+export function CommuteCard({ home }: { home: LatLng }): ReactElement {
+  const { t } = useTranslation();
+  const workplace = useWorkplace();
+  const requireSignIn = useRequireSignIn();
+  const setUp = (): void => requireSignIn(() => router.push('/commute'));
+
+  if (!workplace) {
+    return (
+      <Card
+        title={t('nearby.commute.title')}
+        subtitle={t('nearby.commute.invite')}
+      >
+        <Button
+          compact
+          variant="secondary"
+          icon="briefcase-outline"
+          label={t('nearby.commute.set')}
+          onPress={setUp}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card
+      testID="commute"
+      title={t('nearby.commute.title')}
+      subtitle={t('nearby.commute.to', { workplace: workplace.label })}
+      right={
+        <Button
+          compact
+          variant="ghost"
+          label={t('nearby.commute.change')}
+          onPress={setUp}
+        />
+      }
+    >
+      <Route home={home} workplace={workplace} />
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  PLACE_CATEGORIES,
+  SEARCH_TEXT_LIMIT,
+  type PlaceCategory,
+  type Surroundings,
+} from '@villa/domain/api/nearby';
+import type { LatLng } from '@villa/domain/distance';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { PillRow } from '@/components/ui/Pill';
+import { QueryState } from '@/components/ui/QueryState';
+import { SkeletonBlocks } from '@/components/ui/Skeleton';
+import { TextField } from '@/components/ui/TextField';
+import { usePlaceSearch } from '@/hooks/nearby/useNearby';
+import { useDebounced } from '@/hooks/useDebounced';
+import { NearbyRows } from './NearbyRows';
+
+function PlaceMatches({ home, q }: { home: LatLng; q: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryState
+      query={usePlaceSearch(home, q)}
+      skeleton={<SkeletonBlocks heights={[52]} />}
+    >
+      {(list) => (
+        <NearbyRows
+          list={list}
+          describe={({ name, category }) => ({
+            title: name,
+            subtitle: t(`nearby.category.${category}`),
+          })}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+export function PlacesCard({
+  home,
+  places,
+}: {
+  home: LatLng;
+  places: Surroundings['places'];
+}): ReactElement {
+  const { t } = useTranslation();
+  const [category, setCategory] = useState<PlaceCategory>('restaurant');
+  const [text, setText] = useState('');
+  const q = useDebounced(text.trim());
+  return (
+    <Card title={t('nearby.places')} testID="places">
+      <TextField
+        hideLabel
+        icon="search"
+        label={t('nearby.searchPlaces')}
+        placeholder={t('nearby.searchPlaces')}
+        maxLength={SEARCH_TEXT_LIMIT}
+        value={text}
+        onChangeText={setText}
+      />
+      {q === '' ? (
+        <>
+          <PillRow
+            bleed
+            label={t('nearby.places')}
+            options={PLACE_CATEGORIES.map((value) => ({
+              value,
+              label: t(`nearby.category.${value}`),
+            }))}
+            value={category}
+            onChange={setCategory}
+          />
+          <NearbyRows
+            list={places[category]}
+            describe={({ name }) => ({ title: name })}
+          />
+        </>
+      ) : (
+        <PlaceMatches home={home} q={q} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,141 @@
+import { LISTING_LIMITS } from '@villa/domain/listings';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DealTypePills, ThemePills } from '@/components/listings/KindPills';
+import { AreaField } from '@/components/ui/AreaField';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { MoneyField } from '@/components/ui/MoneyField';
+import { Pill, PillStrip } from '@/components/ui/Pill';
+import { Segmented } from '@/components/ui/Segmented';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { NO_FILTERS, type SearchFilters } from '@/utils/search-filters';
+import { RangeFields } from './RangeFields';
+
+interface FilterSheetProps {
+  value: SearchFilters;
+  onApply: (value: SearchFilters) => void;
+  onClose: () => void;
+}
+
+const { maxPrice, maxAreaM2 } = LISTING_LIMITS;
+
+function Group({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap="xs">
+      <Text variant="small" bold>
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+export function FilterSheet({
+  value,
+  onApply,
+  onClose,
+}: FilterSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control, setValue, reset, handleSubmit } = useForm({
+    defaultValues: value,
+  });
+  const [dealTypes, themes, build, rooms, directOnly] = useWatch({
+    control,
+    name: ['dealTypes', 'themes', 'build', 'rooms', 'directOnly'],
+  });
+  const buildOptions = [
+    { value: 'any', label: t('search.any') },
+    { value: 'new', label: t('search.build.new') },
+    { value: 'older', label: t('search.build.older') },
+  ] as const;
+  const roomOptions = [t('search.any'), '1', '2', '3', '4+'].map(
+    (label, count) => ({ value: count, label }),
+  );
+
+  const footer = (
+    <Row>
+      <Button
+        variant="secondary"
+        label={t('search.reset')}
+        onPress={() => reset(NO_FILTERS)}
+      />
+      <Button
+        label={t('search.apply')}
+        style={{ flex: 1 }}
+        onPress={() => void handleSubmit(onApply)()}
+      />
+    </Row>
+  );
+
+  return (
+    <Sheet
+      visible
+      title={t('search.filters')}
+      footer={footer}
+      onClose={onClose}
+    >
+      <Group title={t('listings.field.dealType')}>
+        <PillStrip wrap>
+          <DealTypePills
+            value={dealTypes}
+            onChange={(next) => setValue('dealTypes', next)}
+          />
+          <Pill
+            label={t('search.directOnly')}
+            selected={directOnly}
+            onPress={() => setValue('directOnly', !directOnly)}
+          />
+        </PillStrip>
+      </Group>
+      <Group title={t('search.build.label')}>
+        <Segmented
+          label={t('search.build.label')}
+          options={buildOptions}
+          value={build}
+          onChange={(next) => setValue('build', next)}
+        />
+      </Group>
+      <Group title={t('listings.field.rooms')}>
+        <Segmented
+          label={t('listings.field.rooms')}
+          options={roomOptions}
+          value={rooms}
+          onChange={(next) => setValue('rooms', next)}
+        />
+      </Group>
+      <RangeFields
+        control={control}
+        names={['minPrice', 'maxPrice']}
+        Field={MoneyField}
+        limit={maxPrice}
+        limitText={format.money(maxPrice)}
+      />
+      <RangeFields
+        control={control}
+        names={['minArea', 'maxArea']}
+        Field={AreaField}
+        limit={maxAreaM2}
+        limitText={format.area(maxAreaM2)}
+      />
+      <Group title={t('listings.field.themes')}>
+        <PillStrip wrap>
+          <ThemePills
+            value={themes}
+            onChange={(next) => setValue('themes', next)}
+          />
+        </PillStrip>
+      </Group>
+    </Sheet>
+  );
+}

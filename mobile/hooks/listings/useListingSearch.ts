@@ -1,0 +1,12 @@
+import type { ListingsQuery, ListingView } from '@villa/domain/api/listings';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+
+export function useListingSearch(
+  params: ListingsQuery,
+): PagedQuery<ListingView> {
+  return usePagedQuery({
+    queryKey: ['listings', 'search'],
+    path: '/listings',
+    params,
+  });
+}

@@ -1,0 +1,68 @@
+import type { ListingCluster } from '@villa/domain/api/listings';
+import { useTranslation } from 'react-i18next';
+import type { MapMarker } from '@/components/map/map-types';
+import { useListingWords } from '@/hooks/listings/useListingWords';
+import { useFormat } from '@/hooks/useFormat';
+import { useLocation } from '@/stores/location';
+import {
+  tapCluster,
+  tapStation,
+  type MapSelection,
+  type MapTap,
+} from '@/utils/map-selection';
+import { useStationMarkers } from './stations';
+import type { MapLayers } from './useMapLayers';
+
+export function useMapMarkers(
+  layers: MapLayers | undefined,
+  selection: MapSelection | null,
+  onTap: (tap: MapTap) => void,
+): MapMarker[] {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useListingWords();
+  const { position } = useLocation();
+  const stations = useStationMarkers(layers?.stations, (station) =>
+    onTap(tapStation(station)),
+  );
+
+  const clusterMarker = (cluster: ListingCluster): MapMarker => {
+    const { id, lat, lng, count, prices } = cluster;
+    const place = {
+      key: id ?? `${lat},${lng}`,
+      lat,
+      lng,
+      onPress: () => onTap(tapCluster(cluster)),
+    };
+    return prices
+      ? {
+          ...place,
+          kind: 'pin',
+          text: words.price(prices),
+          label: words.price(prices),
+        }
+      : {
+          ...place,
+          kind: 'cluster',
+          text: format.count(count),
+          label: t('map.listings', { count }),
+        };
+  };
+
+  const markers = [...stations, ...(layers?.clusters.map(clusterMarker) ?? [])];
+  if (position)
+    markers.push({
+      ...position,
+      key: 'position',
+      kind: 'position',
+      label: t('map.you'),
+    });
+  const selectedKey =
+    selection?.kind === 'station'
+      ? selection.station.id
+      : selection?.kind === 'listing' && selection.id;
+  return markers.map((marker) => ({
+    ...marker,
+    selected: marker.key === selectedKey,
+  }));
+}

@@ -1,0 +1,39 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { ProfileChanges, User } from '@villa/domain/api/accounts';
+import type { LatLng } from '@villa/domain/distance';
+import { api } from '@/lib/api';
+import type { ApiFailure } from '@/lib/failure';
+import { updateUser, useUser } from '@/stores/session';
+
+export interface Workplace extends LatLng {
+  label: string;
+}
+
+export function useWorkplace(): Workplace | null {
+  const {
+    workplaceLat: lat = null,
+    workplaceLng: lng = null,
+    workplaceLabel: label,
+  } = useUser() ?? {};
+  return lat === null || lng === null ? null : { lat, lng, label: label ?? '' };
+}
+
+export function workplaceChanges(workplace: Workplace | null): ProfileChanges {
+  return {
+    workplaceLat: workplace?.lat ?? null,
+    workplaceLng: workplace?.lng ?? null,
+    workplaceLabel: workplace?.label ?? null,
+  };
+}
+
+export function useSaveWorkplace(): UseMutationResult<
+  User,
+  ApiFailure,
+  Workplace | null
+> {
+  return useMutation({
+    mutationFn: async (workplace: Workplace | null) =>
+      (await api.patch<User>('/me', workplaceChanges(workplace))).data,
+    onSuccess: updateUser,
+  });
+}

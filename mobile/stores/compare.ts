@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { keptOnDevice } from '@/lib/device-storage';
+import { toggled } from '@/utils/toggle';
+
+export const COMPARE_LIMIT = 3;
+
+interface Compare {
+  ids: string[];
+}
+
+export const useCompare = create<Compare>()(
+  persist((): Compare => ({ ids: [] }), keptOnDevice('compare')),
+);
+
+/** Adds or removes a listing. Returns false, and changes nothing, when there is no room. */
+export function toggleCompared(id: string): boolean {
+  const { ids } = useCompare.getState();
+  const next = toggled(ids, id);
+  if (next.length > COMPARE_LIMIT) return false;
+  useCompare.setState({ ids: next });
+  return true;
+}

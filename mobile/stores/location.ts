@@ -1,0 +1,41 @@
+import type { LatLng } from '@villa/domain/distance';
+import * as Location from 'expo-location';
+import { create } from 'zustand';
+
+export type Located =
+  | { status: 'found'; position: LatLng }
+  | { status: 'unknown' | 'denied' | 'unavailable'; position: null };
+
+const UNKNOWN: Located = { status: 'unknown', position: null };
+
+/** Held in memory only. */
+export const useLocation = create<Located>()(() => UNKNOWN);
+
+async function readPosition(ask: boolean): Promise<Located> {
+  const { granted } = await (ask
+    ? Location.requestForegroundPermissionsAsync()
+    : Location.getForegroundPermissionsAsync());
+  if (!granted)
+    return ask ? { status: 'denied', position: null } : useLocation.getState();
+  const { coords } = await Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.Balanced,
+  });
+  return {
+    status: 'found',
+    position: { lat: coords.latitude, lng: coords.longitude },
+  };
+}
+
+/** Finds the phone. With `ask` false it never shows the permission prompt. */
+export async function locate({
+  ask,
+}: {
+  ask: boolean;
+}): Promise<LatLng | null> {
+  const located = await readPosition(ask).catch((): Located => ({
+    status: 'unavailable',
+    position: null,
+  }));
+  useLocation.setState(located, true);
+  return located.position;
+}
