@@ -1,4 +1,4 @@
-import type { Contact } from './api/accounts';
+import { CODE_LENGTH, type Contact } from './api/accounts';
 
 export const MOBILE_PATTERN = /^010\d{8}$/;
 
@@ -26,4 +26,15 @@ export function contactOf(typed: string): Contact {
 
 export function addressOf(contact: Contact): string {
   return 'email' in contact ? contact.email : contact.phone;
+}
+
+/** The code in what was typed or pasted, which may be the whole message or the terminal's line. */
+export function digitsOfCode(typed: string): string {
+  const text = typed.normalize('NFKC');
+  const runs: string[] = text.match(/\d+/g) ?? [];
+  // The last one, because the terminal's line has the address first, and that can hold digits too.
+  return (
+    runs.filter((run) => run.length === CODE_LENGTH).pop() ??
+    runs.join('').slice(0, CODE_LENGTH)
+  );
 }

@@ -32,13 +32,13 @@ export const phoneSchema = Joi.string()
   });
 
 // The app's build of joi has no list of top-level domains.
-export const emailSchema = Joi.string()
+const emailSchema = Joi.string()
   .normalize('NFKC')
   .trim()
   .lowercase()
   .email({ tlds: false });
 
-export const codeSchema = Joi.string()
+const codeSchema = Joi.string()
   .normalize('NFKC')
   .replace(/[\s-]/g, '')
   .pattern(CODE_PATTERN)
@@ -46,7 +46,7 @@ export const codeSchema = Joi.string()
     'string.pattern.base': `{#label} must be ${CODE_LENGTH} digits`,
   });
 
-export const displayNameSchema = typedText.max(MAX_NAME_LENGTH).allow('');
+const displayNameSchema = typedText.max(MAX_NAME_LENGTH).allow('');
 
 const contactKeys = { email: emailSchema, phone: phoneSchema };
 
@@ -60,6 +60,12 @@ export const verifySchema = Joi.object<VerifyRequest>({
 })
   .xor('email', 'phone')
   .required();
+
+/** The two steps of the app's form. Its one address field takes either kind of contact. */
+export const addressFieldSchema = Joi.object({
+  address: Joi.alternatives(emailSchema, phoneSchema).required(),
+});
+export const codeFieldSchema = Joi.object({ code: codeSchema.required() });
 
 const knownRegion = regionCodeSchema.custom((code: string, helpers) =>
   findRegion(code)

@@ -15,8 +15,12 @@ export async function sendEmail(
 ): Promise<void> {
   const url = new URL(smtpUrl);
   const user = decodeURIComponent(url.username);
+  const from =
+    url.searchParams.get('from') ??
+    (user.includes('@') ? user : `no-reply@${url.hostname}`);
+  url.searchParams.delete('from');
   const transport = createTransport({
-    url: smtpUrl,
+    url: url.href,
     connectionTimeout: DELIVERY_WAIT_MS,
     greetingTimeout: DELIVERY_WAIT_MS,
     socketTimeout: DELIVERY_WAIT_MS,
@@ -25,9 +29,7 @@ export async function sendEmail(
     requireTLS: url.password !== '',
   });
   await transport.sendMail({
-    from:
-      url.searchParams.get('from') ??
-      (user.includes('@') ? user : `no-reply@${url.hostname}`),
+    from,
     to: { name: '', address: email },
     subject: 'Villa 로그인 인증번호 (sign-in code)',
     text: codeMessage(code),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ProfileChanges, Role, Session } from '@villa/domain/api/accounts';
 import { ensureUser, grantRole, openSession, updateProfile } from '../accounts';
 import type { Context } from '../context';
+import type { TestContext } from './context';
 
 interface Account extends ProfileChanges {
   email?: string;
@@ -23,4 +24,22 @@ export function signIn(
     await updateProfile(tx, id, profile);
     return openSession(tx, id, context.now());
   });
+}
+
+/** The last code that the server printed for this address. */
+export function printedCode(
+  { context }: { context: TestContext },
+  address: string,
+): string {
+  const prefix = `Sign-in code for ${address}: `;
+  const line = context.printed.filter((text) => text.startsWith(prefix)).pop();
+  if (!line) throw new Error(`No code was printed for ${address}.`);
+  return line.slice(prefix.length);
+}
+
+/** The answers' statuses in order, for requests that were sent at once. */
+export async function sortedStatuses(
+  calls: Promise<{ statusCode: number }>[],
+): Promise<number[]> {
+  return (await Promise.all(calls)).map(({ statusCode }) => statusCode).sort();
 }
