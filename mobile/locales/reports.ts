@@ -1,5 +1,110 @@
 import type { Translation } from './translation';
 
-export const en = {};
+export const en = {
+  title: 'Report this listing',
+  mine: 'My reports',
+  reward:
+    'A report that a moderator upholds earns {{points}} points. The lister is not told who reported.',
+  reason: 'What is wrong?',
+  chooseReason: 'Choose a reason.',
+  reasons: {
+    not_exist: 'It does not exist',
+    wrong_price: 'Wrong price',
+    wrong_photos: 'Wrong photos',
+    other: 'Something else',
+  },
+  detail: 'Details',
+  photos: 'Photos (optional)',
+  photo: 'Report photo {{number}}',
+  send: 'Send report',
+  sent: 'Report sent',
+  sentHint: 'The outcome will be under My reports on My page.',
+  refusals: {
+    already_reported:
+      'You have reported this listing, and it is awaiting review.',
+    own_listing: 'You cannot report your own listing.',
+    already_resolved: 'This report has already been resolved.',
+    own_case:
+      'Another moderator must resolve a report by you or about your listing.',
+  },
+  status: { open: 'Open', upheld: 'Upheld', dismissed: 'Dismissed' },
+  erasedListing: 'Deleted listing',
+  note: 'Moderator’s note',
+  empty: 'No reports',
+  emptyHint: 'If a listing is false, report it from its page.',
+  queue: {
+    count_one: '{{count}} open report',
+    count_other: '{{count}} open reports',
+    empty: 'No open reports',
+    emptyHint: 'New reports appear here, oldest first.',
+    openListing: 'Open listing',
+    noteHint: 'The reporter sees it. Upholding hides the listing.',
+    uphold: 'Uphold',
+    dismiss: 'Dismiss',
+    onlyModerators: 'Only moderators can open this',
+  },
+  announce: {
+    open: 'Send a notice',
+    kind: 'Kind',
+    title: 'Title',
+    body: 'Message',
+    hint: 'It goes to everyone who has turned notifications on.',
+    send: 'Send notice',
+    sent_one: 'Sent to {{count}} person.',
+    sent_other: 'Sent to {{count}} people.',
+  },
+};
 
-export const ko: Translation<typeof en> = {};
+export const ko: Translation<typeof en> = {
+  title: '허위매물 신고',
+  mine: '내 신고 내역',
+  reward:
+    '신고가 인정되면 {{points}} 포인트를 드립니다. 신고자는 매물 등록자에게 공개되지 않습니다.',
+  reason: '신고 사유',
+  chooseReason: '신고 사유를 선택해 주세요.',
+  reasons: {
+    not_exist: '없는 매물',
+    wrong_price: '가격이 다름',
+    wrong_photos: '사진이 다름',
+    other: '기타',
+  },
+  detail: '상세 내용',
+  photos: '사진 (선택)',
+  photo: '신고 사진 {{number}}',
+  send: '신고하기',
+  sent: '신고를 접수했습니다',
+  sentHint: '처리 결과는 마이페이지의 내 신고 내역에서 볼 수 있습니다.',
+  refusals: {
+    already_reported: '이미 신고한 매물이며 검토 중입니다.',
+    own_listing: '내가 등록한 매물은 신고할 수 없습니다.',
+    already_resolved: '이미 처리된 신고입니다.',
+    own_case:
+      '본인의 신고나 본인 매물에 대한 신고는 다른 운영자가 처리해야 합니다.',
+  },
+  status: { open: '검토 중', upheld: '인정', dismissed: '기각' },
+  erasedListing: '삭제된 매물',
+  note: '운영자 메모',
+  empty: '신고 내역이 없습니다',
+  emptyHint: '허위매물은 매물 상세 화면에서 신고할 수 있습니다.',
+  queue: {
+    count_one: '검토할 신고 {{count}}건',
+    count_other: '검토할 신고 {{count}}건',
+    empty: '검토할 신고가 없습니다',
+    emptyHint: '새 신고는 오래된 순으로 표시됩니다.',
+    openListing: '매물 보기',
+    noteHint: '신고자에게 표시됩니다. 인정하면 매물이 숨겨집니다.',
+    uphold: '인정',
+    dismiss: '기각',
+    onlyModerators: '운영자만 볼 수 있습니다',
+  },
+  announce: {
+    open: '알림 보내기',
+    kind: '종류',
+    title: '제목',
+    body: '내용',
+    hint: '알림을 켠 모든 회원에게 전송됩니다.',
+    send: '보내기',
+    sent_one: '{{count}}명에게 보냈습니다.',
+    sent_other: '{{count}}명에게 보냈습니다.',
+  },
+};

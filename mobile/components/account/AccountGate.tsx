@@ -1,0 +1,44 @@
+import type { User } from '@villa/domain/api/accounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PageTitle } from '@/components/ui/PageTitle';
+import { Screen } from '@/components/ui/Screen';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { useUser } from '@/stores/session';
+
+interface AccountGateProps {
+  /** For a pushed screen. */
+  title?: string;
+  children: (user: User) => ReactElement;
+}
+
+/** A screen that needs an account, and offers Sign-in until there is one. */
+export function AccountGate({
+  title,
+  children,
+}: AccountGateProps): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const requireSignIn = useRequireSignIn();
+  return (
+    <>
+      {title !== undefined && <PageTitle title={title} />}
+      {user ? (
+        children(user)
+      ) : (
+        <Screen>
+          <EmptyState
+            icon="person-circle-outline"
+            title={t('account.gate.title')}
+            hint={t('account.gate.hint')}
+            action={{
+              label: t('common.signIn'),
+              onPress: () => requireSignIn(),
+            }}
+          />
+        </Screen>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import { MAX_INTEREST_REGIONS, type User } from '@villa/domain/api/accounts';
+import { regionLabel } from '@villa/domain/regions';
+import { profileChangesSchema } from '@villa/domain/schemas/accounts';
+import { THEMES } from '@villa/domain/themes';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { RegionPicker } from '@/components/regions/RegionPicker';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Pill, PillStrip } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { ProfileEditor } from './ProfileEditor';
+
+function toggled(items: string[], item: string): string[] {
+  return items.includes(item)
+    ? items.filter((other) => other !== item)
+    : [...items, item];
+}
+
+export function InterestsForm({
+  user: { interestRegions, interestThemes },
+}: {
+  user: User;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const [isPicking, setPicking] = useState(false);
+  const form = useForm({
+    resolver: joiResolver(profileChangesSchema),
+    defaultValues: { interestRegions, interestThemes },
+  });
+  const regions = useController({
+    control: form.control,
+    name: 'interestRegions',
+  }).field;
+  const themes = useController({
+    control: form.control,
+    name: 'interestThemes',
+  }).field;
+
+  return (
+    <ProfileEditor form={form}>
+      <Text color="secondary">{t('account.interests.hint')}</Text>
+      <Card title={t('account.interests.regions')}>
+        {regions.value.map((code) => (
+          <ListRow
+            key={code}
+            icon="location-outline"
+            title={regionLabel(code, language)}
+            right={
+              <IconButton
+                icon="close"
+                variant="plain"
+                label={t('account.interests.remove', {
+                  region: regionLabel(code, language),
+                })}
+                onPress={() => regions.onChange(toggled(regions.value, code))}
+              />
+            }
+          />
+        ))}
+        {regions.value.length < MAX_INTEREST_REGIONS ? (
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('account.interests.add')}
+            onPress={() => setPicking(true)}
+          />
+        ) : (
+          <Notice
+            text={t('account.interests.full', { limit: MAX_INTEREST_REGIONS })}
+          />
+        )}
+      </Card>
+      <Card title={t('account.interests.themes')}>
+        <PillStrip wrap>
+          {THEMES.map((theme) => (
+            <Pill
+              key={theme}
+              label={t(`listings.theme.${theme}`)}
+              selected={themes.value.includes(theme)}
+              onPress={() => themes.onChange(toggled(themes.value, theme))}
+            />
+          ))}
+        </PillStrip>
+      </Card>
+      <RegionPicker
+        visible={isPicking}
+        onClose={() => setPicking(false)}
+        onPick={(code) =>
+          regions.onChange([...new Set([...regions.value, code])])
+        }
+      />
+    </ProfileEditor>
+  );
+}

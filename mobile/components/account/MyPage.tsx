@@ -1,0 +1,91 @@
+import type { User } from '@villa/domain/api/accounts';
+import { formatPhone } from '@villa/domain/contacts';
+import { router, useFocusEffect, type Href } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GradientHeader } from '@/components/ui/GradientHeader';
+import type { IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Tag } from '@/components/ui/Tag';
+import { useProfileRefresh } from '@/hooks/account/useProfile';
+import { useFormat } from '@/hooks/useFormat';
+import { LeaveRows } from './LeaveRows';
+import { NotificationToggle } from './NotificationToggle';
+
+function link(
+  href: Href,
+  icon: IconName,
+  title: string,
+  value?: string,
+): ReactElement {
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      value={value}
+      onPress={() => router.push(href)}
+    />
+  );
+}
+
+export function MyPage({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { refetch } = useProfileRefresh();
+  useFocusEffect(
+    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
+  );
+
+  const header = (
+    <GradientHeader
+      title={user.displayName || t('account.welcome')}
+      subtitle={user.email ?? formatPhone(user.phone ?? '')}
+    >
+      <Row wrap>
+        <Tag tone="info" label={t(`account.role.${user.role}`)} />
+        <Tag
+          tone="caution"
+          label={t('account.points', {
+            points: format.count(user.rewardPoints),
+          })}
+        />
+      </Row>
+    </GradientHeader>
+  );
+
+  return (
+    <Screen header={header} onRefresh={refetch}>
+      <RowGroup title={t('account.groups.activity')}>
+        {user.role === 'moderator' &&
+          link(
+            '/moderation',
+            'shield-checkmark-outline',
+            t('common.screens.moderation'),
+          )}
+        {link('/my-listings', 'home-outline', t('account.myListings'))}
+        {link('/favourites', 'heart-outline', t('account.favourites'))}
+        {link(
+          '/consultations',
+          'chatbubbles-outline',
+          t('consultations.title'),
+        )}
+        {link('/my-reports', 'flag-outline', t('reports.mine'))}
+        {link('/notices', 'mail-outline', t('account.notices.title'))}
+      </RowGroup>
+      <RowGroup title={t('account.groups.settings')}>
+        {link('/profile', 'person-outline', t('account.profile.title'))}
+        {link('/interests', 'sparkles-outline', t('account.interests.title'))}
+        {link(
+          '/commute',
+          'train-outline',
+          t('common.screens.commute'),
+          user.workplaceLabel ?? undefined,
+        )}
+        <NotificationToggle user={user} />
+      </RowGroup>
+      <LeaveRows />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Notice } from '@villa/domain/api/accounts';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useNotices } from '@/hooks/account/useNotices';
+import { useFormat } from '@/hooks/useFormat';
+
+function NoticeCard({ notice }: { notice: Notice }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card
+      title={notice.title}
+      subtitle={`${t(`account.notices.kind.${notice.kind}`)} · ${format.date(notice.createdAt)}`}
+      right={
+        !notice.isRead && (
+          <Tag tone="caution" label={t('account.notices.unread')} />
+        )
+      }
+    >
+      {notice.kind === 'consultation' ? (
+        <Button
+          compact
+          variant="secondary"
+          label={t('account.notices.open')}
+          onPress={() => router.push('/consultations?box=received')}
+        />
+      ) : (
+        <Text selectable>{notice.body}</Text>
+      )}
+    </Card>
+  );
+}
+
+export function NoticeList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={useNotices()}
+      keyOf={({ id }) => id}
+      renderItem={(notice) => <NoticeCard notice={notice} />}
+      empty={
+        <EmptyState
+          icon="mail-outline"
+          title={t('account.notices.empty')}
+          hint={t('account.notices.emptyHint')}
+        />
+      }
+    />
+  );
+}

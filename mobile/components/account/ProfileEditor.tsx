@@ -1,0 +1,42 @@
+import type { ProfileChanges } from '@villa/domain/api/accounts';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LeaveGuard } from '@/components/forms/LeaveGuard';
+import { SubmitBar } from '@/components/forms/SubmitBar';
+import { Screen } from '@/components/ui/Screen';
+import { useSaveProfile } from '@/hooks/account/useProfile';
+import { goBack } from '@/lib/navigation';
+
+interface ProfileEditorProps<Values extends ProfileChanges> {
+  form: UseFormReturn<Values>;
+  children: ReactNode;
+}
+
+/** A screen that edits part of the profile, and closes once it is saved. */
+export function ProfileEditor<Values extends ProfileChanges>({
+  form: { control, handleSubmit },
+  children,
+}: ProfileEditorProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const save = useSaveProfile();
+  const { isDirty } = useFormState({ control });
+  // An effect, so that the guard is lifted before the screen closes.
+  useEffect(() => {
+    if (save.isSuccess) goBack();
+  }, [save.isSuccess]);
+  return (
+    <Screen
+      footer={
+        <SubmitBar
+          label={t('common.save')}
+          request={save}
+          onPress={handleSubmit((changes) => save.mutate(changes))}
+        />
+      }
+    >
+      {children}
+      <LeaveGuard when={isDirty && !save.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import {
+  GENDERS,
+  MAX_NAME_LENGTH,
+  type User,
+} from '@villa/domain/api/accounts';
+import { profileChangesSchema } from '@villa/domain/schemas/accounts';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Labelled } from '@/components/forms/Labelled';
+import { Segmented } from '@/components/ui/Segmented';
+import { ProfileEditor } from './ProfileEditor';
+
+export function ProfileForm({
+  user: { displayName, gender },
+}: {
+  user: User;
+}): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: joiResolver(profileChangesSchema),
+    defaultValues: { displayName, gender },
+  });
+  const { field } = useController({ control: form.control, name: 'gender' });
+  return (
+    <ProfileEditor form={form}>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('account.profile.name')}
+        hint={t('account.profile.nameHint')}
+        limit={MAX_NAME_LENGTH}
+        autoComplete="name"
+      />
+      <Labelled
+        label={t('account.profile.gender')}
+        hint={t('account.profile.genderHint')}
+      >
+        <Segmented
+          label={t('account.profile.gender')}
+          options={GENDERS.map((value) => ({
+            value,
+            label: t(`account.profile.genders.${value}`),
+          }))}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </Labelled>
+    </ProfileEditor>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  nextStatuses,
+  type Consultation,
+  type ConsultationBox,
+} from '@villa/domain/api/consultations';
+import { formatPhone } from '@villa/domain/contacts';
+import { listingTitle } from '@villa/domain/listings';
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormError } from '@/components/ui/FormError';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useMoveConsultation } from '@/hooks/consultations/useConsultations';
+import { useFormat } from '@/hooks/useFormat';
+import { isInstant, koreanTime } from '@/utils/korean-clock';
+
+const TONES = { new: 'caution', contacted: 'info', closed: 'neutral' } as const;
+
+interface ConsultationCardProps {
+  consultation: Consultation;
+  box: ConsultationBox;
+}
+
+export function ConsultationCard({
+  consultation,
+  box,
+}: ConsultationCardProps): ReactElement {
+  const {
+    id,
+    listing,
+    listingId,
+    name,
+    phone,
+    preferredTime,
+    message,
+    status,
+    createdAt,
+  } = consultation;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const move = useMoveConsultation(id);
+  const isReceived = box === 'received';
+  return (
+    <Card
+      title={listingTitle(listing, format.language)}
+      subtitle={format.date(createdAt)}
+      right={
+        <Tag tone={TONES[status]} label={t(`consultations.status.${status}`)} />
+      }
+    >
+      <Column gap="none">
+        <ListRow
+          icon="person-outline"
+          title={name}
+          subtitle={formatPhone(phone)}
+          right={
+            isReceived && (
+              <IconButton
+                icon="call"
+                color="brandText"
+                label={t('consultations.call')}
+                onPress={() => void openURL(`tel:${phone}`)}
+              />
+            )
+          }
+        />
+        <ListRow
+          icon="time-outline"
+          title={
+            isInstant(preferredTime)
+              ? `${format.date(preferredTime)} ${koreanTime(preferredTime)}`
+              : preferredTime
+          }
+          subtitle={t('consultations.time')}
+        />
+      </Column>
+      {message !== '' && <Text selectable>{message}</Text>}
+      <FormError error={move.error} />
+      <Row wrap>
+        {isReceived &&
+          nextStatuses(status).map((next) => (
+            <Button
+              compact
+              key={next}
+              variant="secondary"
+              label={t(`consultations.move.${next}`)}
+              loading={move.isPending && move.variables === next}
+              onPress={() => move.mutate(next)}
+            />
+          ))}
+        <Button
+          compact
+          variant="ghost"
+          label={t('reports.queue.openListing')}
+          onPress={() => router.push(`/listing/${listingId}`)}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import {
+  CONSULTATION_BOXES,
+  type ConsultationBox,
+} from '@villa/domain/api/consultations';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Segmented } from '@/components/ui/Segmented';
+import { useConsultations } from '@/hooks/consultations/useConsultations';
+import { ConsultationCard } from './ConsultationCard';
+
+export function ConsultationList({
+  firstBox,
+}: {
+  firstBox: ConsultationBox;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [box, setBox] = useState(firstBox);
+  return (
+    <PagedList
+      query={useConsultations(box)}
+      header={
+        <Segmented
+          label={t('consultations.title')}
+          options={CONSULTATION_BOXES.map((value) => ({
+            value,
+            label: t(`consultations.box.${value}`),
+          }))}
+          value={box}
+          onChange={setBox}
+        />
+      }
+      keyOf={({ id }) => id}
+      // The key keeps a recycled card from showing another's failure.
+      renderItem={(consultation) => (
+        <ConsultationCard
+          key={consultation.id}
+          consultation={consultation}
+          box={box}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t(`consultations.empty.${box}`)}
+          hint={t(`consultations.emptyHint.${box}`)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import {
+  ANNOUNCEMENT_KINDS,
+  MAX_NOTICE_BODY_LENGTH,
+  MAX_NOTICE_TITLE_LENGTH,
+  type Announcement,
+} from '@villa/domain/api/accounts';
+import { announcementSchema } from '@villa/domain/schemas/accounts';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { LeaveGuard } from '@/components/forms/LeaveGuard';
+import { SentScreen } from '@/components/forms/SentScreen';
+import { SubmitBar } from '@/components/forms/SubmitBar';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { useAnnounce } from '@/hooks/reports/useReports';
+
+export function AnnouncementForm(): ReactElement {
+  const { t } = useTranslation();
+  const send = useAnnounce();
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm<Announcement>({
+    resolver: joiResolver(announcementSchema),
+    defaultValues: { kind: 'event', title: '', body: '' },
+  });
+  const kind = useController({ control, name: 'kind' }).field;
+
+  if (send.isSuccess) {
+    return (
+      <SentScreen
+        title={t('reports.announce.sent', { count: send.data.recipients })}
+        hint={send.variables.title}
+      />
+    );
+  }
+  return (
+    <Screen
+      footer={
+        <SubmitBar
+          label={t('reports.announce.send')}
+          request={send}
+          onPress={handleSubmit((notice) => send.mutate(notice))}
+        />
+      }
+    >
+      <Notice text={t('reports.announce.hint')} />
+      <Segmented
+        label={t('reports.announce.kind')}
+        options={ANNOUNCEMENT_KINDS.map((value) => ({
+          value,
+          label: t(`account.notices.kind.${value}`),
+        }))}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('reports.announce.title')}
+        limit={MAX_NOTICE_TITLE_LENGTH}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="body"
+        label={t('reports.announce.body')}
+        limit={MAX_NOTICE_BODY_LENGTH}
+      />
+      <LeaveGuard when={isDirty} />
+    </Screen>
+  );
+}

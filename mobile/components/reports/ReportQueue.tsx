@@ -1,0 +1,54 @@
+import type { Report } from '@villa/domain/api/reports';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { KeyboardSafe } from '@/components/ui/KeyboardSafe';
+import { Row } from '@/components/ui/Layout';
+import { PagedList } from '@/components/ui/PagedList';
+import { Text } from '@/components/ui/Text';
+import { useAccountList } from '@/hooks/account/useAccountList';
+import { ReportCard } from './ReportCard';
+import { ResolveForm } from './ResolveForm';
+
+export function ReportQueue(): ReactElement {
+  const { t } = useTranslation();
+  const queue = useAccountList<Report>('reports', '/reports');
+  const [notes] = useState(() => new Map<string, string>());
+  return (
+    <KeyboardSafe>
+      <PagedList
+        query={queue}
+        header={
+          <Row spread wrap>
+            <Text bold>
+              {queue.data &&
+                t('reports.queue.count', { count: queue.data.total })}
+            </Text>
+            <Button
+              compact
+              variant="secondary"
+              icon="megaphone-outline"
+              label={t('reports.announce.open')}
+              onPress={() => router.push('/announce')}
+            />
+          </Row>
+        }
+        keyOf={({ id }) => id}
+        renderItem={(report) => (
+          <ReportCard report={report}>
+            <ResolveForm key={report.id} report={report} notes={notes} />
+          </ReportCard>
+        )}
+        empty={
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title={t('reports.queue.empty')}
+            hint={t('reports.queue.emptyHint')}
+          />
+        }
+      />
+    </KeyboardSafe>
+  );
+}

@@ -1,0 +1,21 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { api } from '@/lib/api';
+import type { ApiFailure } from '@/lib/failure';
+import { endSession } from '@/stores/session';
+
+type Leaving = UseMutationResult<unknown, ApiFailure, void>;
+
+/** The phone forgets the token even when the server cannot be told. */
+export function useSignOut(): Leaving {
+  return useMutation({
+    mutationFn: () => api.post('/auth/signout', {}).finally(endSession),
+  });
+}
+
+/** Never resent after a 401, since whoever signs in next may be another account. */
+export function useEraseAccount(): Leaving {
+  return useMutation({
+    mutationFn: () => api.delete('/me', { background: true }),
+    onSuccess: endSession,
+  });
+}

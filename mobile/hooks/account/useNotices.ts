@@ -1,0 +1,71 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Notice, User } from '@villa/domain/api/accounts';
+import { MAX_PAGE_SIZE } from '@villa/domain/api/paging';
+import { useEffect, useState } from 'react';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { api } from '@/lib/api';
+import { pushChannel } from '@/lib/push/inbox-channel';
+import { updateUser, useSession } from '@/stores/session';
+import { useAccountList } from './useAccountList';
+
+/** A notice that stays unread after a failure is only shown as new once more. */
+export function markRead(notices: Notice[]): void {
+  const ids = notices
+    .filter(({ isRead }) => !isRead)
+    .map(({ id }) => id)
+    .slice(-MAX_PAGE_SIZE);
+  if (ids.length > 0)
+    api
+      .post('/me/notices/read', { ids }, { background: true })
+      .catch(() => undefined);
+}
+
+/** The inbox. What it shows counts as read. */
+export function useNotices(): PagedQuery<Notice> {
+  const query = useAccountList<Notice>('notices', '/me/notices');
+  const notices = query.data?.items;
+  useEffect(() => markRead(notices ?? []), [notices]);
+  return query;
+}
+
+async function keepPushToken(pushToken: string | null): Promise<void> {
+  if (pushToken === useSession.getState().user?.pushToken) return;
+  updateUser(
+    (await api.patch<User>('/me', { pushToken }, { background: true })).data,
+  );
+}
+
+/** Runs the push channel for an account that opted in. Gives the newest notice, and a way to put it away. */
+export function usePushedNotice(): [
+  notice: Notice | null,
+  dismiss: () => void,
+] {
+  const client = useQueryClient();
+  const listenerId = useSession(({ user }) => user?.notifyOptIn && user.id);
+  const [notice, setNotice] = useState<Notice | null>(null);
+
+  useEffect(() => {
+    if (!listenerId) return;
+    const stopListening = pushChannel.onMessage((message) => {
+      setNotice(message);
+      void client.invalidateQueries({ queryKey: ['consultations'] });
+    });
+    pushChannel
+      .register()
+      .then(keepPushToken)
+      .catch(() => undefined);
+    return () => {
+      stopListening();
+      setNotice(null);
+      void pushChannel.unregister();
+    };
+  }, [listenerId, client]);
+
+  return [
+    notice,
+    () => {
+      markRead(notice ? [notice] : []);
+      setNotice(null);
+    },
+  ];
+}

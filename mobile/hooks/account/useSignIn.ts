@@ -1,0 +1,44 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type {
+  Contact,
+  Role,
+  Session,
+  SignInStarted,
+  VerifyRequest,
+} from '@villa/domain/api/accounts';
+import { api } from '@/lib/api';
+import type { ApiFailure } from '@/lib/failure';
+
+export type OnSession = (session: Session) => Promise<void>;
+
+export interface SentCode extends SignInStarted {
+  contact: Contact;
+}
+
+export function useSendCode(
+  onSent: (sent: SentCode) => void,
+): UseMutationResult<SentCode, ApiFailure, Contact> {
+  return useMutation({
+    mutationFn: async (contact) => ({
+      contact,
+      ...(await api.post<SignInStarted>('/auth/start', contact)).data,
+    }),
+    onSuccess: onSent,
+  });
+}
+
+export function useOpenSession(
+  onSession: OnSession,
+): UseMutationResult<void, ApiFailure, VerifyRequest | { role: Role }> {
+  return useMutation({
+    mutationFn: async (proof) =>
+      onSession(
+        (
+          await api.post<Session>(
+            'role' in proof ? '/auth/sample' : '/auth/verify',
+            proof,
+          )
+        ).data,
+      ),
+  });
+}

@@ -1,0 +1,30 @@
+import { koreanDay } from '@villa/domain/months';
+
+const HOUR_MS = 60 * 60 * 1000;
+const CLOCK_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
+
+/** The instant at which Korean clocks show `YYYY-MM-DDTHH:mm`, as ISO text. */
+export function fromKoreanClock(clock: string): string {
+  return `${clock}:00+09:00`;
+}
+
+export function toKoreanClock(instant: Date | string): string {
+  return new Date(new Date(instant).getTime() + 9 * HOUR_MS)
+    .toISOString()
+    .slice(0, 16);
+}
+
+export function isInstant(text: string): boolean {
+  return CLOCK_PATTERN.test(text) && !Number.isNaN(Date.parse(text));
+}
+
+export function tomorrowMorning(now: Date): string {
+  return fromKoreanClock(
+    `${koreanDay(new Date(now.getTime() + 24 * HOUR_MS))}T10:00`,
+  );
+}
+
+/** `HH:mm` in Korea. */
+export function koreanTime(instant: string): string {
+  return toKoreanClock(instant).slice(11);
+}
