@@ -1,23 +1,42 @@
-import type { LatLng } from '@villa/domain/distance';
+import { nearestFirst, type LatLng } from '@villa/domain/distance';
 import { koreanMonth } from '@villa/domain/months';
+import { districtCodeOf } from '@villa/domain/regions';
 import type { Context } from '../../context';
+import type { Store } from '../../db/store';
+import { neighbourhoodCentres } from '../../reference';
 import './tables';
 
 export interface InterestTarget {
   regionCode: string;
+  /** Finds the neighbourhood where `regionCode` names only a district. It is never stored. */
   position?: LatLng;
 }
 
 // Far more than a home seeker looks at, and it bounds what one account can add to the store.
 export const REGIONS_PER_PERSON = 300;
+const CENTRE_REACH_METRES = 1000;
+
+async function narrowestRegion(
+  store: Store,
+  { regionCode, position }: InterestTarget,
+): Promise<string> {
+  if (!position || districtCodeOf(regionCode) !== regionCode) return regionCode;
+  const centres = [...(await store.read(neighbourhoodCentres))]
+    .filter(([code]) => districtCodeOf(code) === regionCode)
+    .map(([code, centre]) => ({ code, ...centre }));
+  return (
+    nearestFirst(centres, position, CENTRE_REACH_METRES)[0]?.code ?? regionCode
+  );
+}
 
 /** Notes that a signed-in person looked there this month. Call it outside `store.read` and `store.write`. */
 export async function recordInterest(
   { store, now }: Context,
   caller: { id: string } | null,
-  { regionCode }: InterestTarget,
+  target: InterestTarget,
 ): Promise<void> {
   if (!caller) return;
+  const regionCode = await narrowestRegion(store, target);
   const month = koreanMonth(now());
   // Most visits repeat one already noted, and need not wait for the write lock.
   const noted = await store.db

@@ -1,0 +1,84 @@
+import type { Gender } from '@villa/domain/api/accounts';
+import {
+  lastFullMonth,
+  monthRange,
+  windowStart,
+  type Month,
+} from '@villa/domain/months';
+import { DISTRICTS, neighbourhoodCode } from '@villa/domain/regions';
+import type { Context } from '../context';
+import { bumpFiguresVersion } from '../db/figures-version';
+import { readCoverage, type Coverage } from '../statistics';
+import { storeInterestMonth, type Visit } from '../trends';
+import { randomFor, type Random } from './random';
+
+const MONTHS = 24;
+const PEOPLE_AT_FIRST = 2500;
+const MONTHLY_GROWTH = 1.03;
+const VISITS_PER_PERSON = 1.5;
+const NEIGHBOURHOODS = 400;
+
+/** The busiest neighbourhoods, each with its share of the visits. */
+function popularPlaces(
+  coverage: Coverage,
+): { regionCode: string; share: number }[] {
+  const places = DISTRICTS.flatMap(({ code }) =>
+    [...coverage.neighbourhoodsOf(code)].map(([name, deals]) => {
+      const regionCode = neighbourhoodCode(code, name);
+      return {
+        regionCode,
+        appeal: deals * randomFor(`appeal ${regionCode}`).factor(0.4),
+      };
+    }),
+  )
+    .sort((a, b) => b.appeal - a.appeal)
+    .slice(0, NEIGHBOURHOODS);
+  const allAppeal = places.reduce((sum, { appeal }) => sum + appeal, 0);
+  return places.map(({ regionCode, appeal }) => ({
+    regionCode,
+    share: appeal / allAppeal,
+  }));
+}
+
+function genderOf(random: Random): Gender {
+  if (random.chance(0.2)) return 'unstated';
+  return random.chance(0.56) ? 'f' : 'm';
+}
+
+function visitsIn(
+  month: Month,
+  age: number,
+  places: ReturnType<typeof popularPlaces>,
+): Visit[] {
+  const random = randomFor(`interest ${month}`);
+  const length = Math.round(
+    PEOPLE_AT_FIRST * MONTHLY_GROWTH ** age * random.factor(0.06),
+  );
+  const people = Array.from({ length }, (_, index) => ({
+    person: String(index),
+    gender: genderOf(random),
+  }));
+  return places.flatMap(({ regionCode, share }) =>
+    Array.from(
+      { length: random.count(share * length * VISITS_PER_PERSON) },
+      () => ({ ...random.pick(people), regionCode }),
+    ),
+  );
+}
+
+/** Rolls up two years of generated visits. Call it once the sample deals and stations are in. */
+export async function addSampleInterest({
+  store,
+  now,
+}: Context): Promise<void> {
+  const last = lastFullMonth(now());
+  await store.write(async (tx) => {
+    const places = popularPlaces(await readCoverage(tx));
+    for (const [age, month] of monthRange(
+      windowStart(last, MONTHS),
+      last,
+    ).entries())
+      await storeInterestMonth(tx, month, visitsIn(month, age, places));
+    await bumpFiguresVersion(tx);
+  });
+}

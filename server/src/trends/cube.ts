@@ -1,0 +1,59 @@
+import type { TrendDimension } from '@villa/domain/api/trends';
+import { FIRST_MONTH, monthsApart, type Month } from '@villa/domain/months';
+
+/** A count for each month since 2014-07. */
+export type Counts = Int32Array;
+type Rows = Map<string, Counts>;
+
+export function monthSlot(month: Month): number {
+  return monthsApart(FIRST_MONTH, month);
+}
+
+export function addAt(counts: Counts, slot: number, amount: number): void {
+  counts[slot] = (counts[slot] ?? 0) + amount;
+}
+
+/** One measure's monthly counts for every dimension and region, so that an answer only slices arrays. */
+export class Cube {
+  private readonly tables = new Map<string, Rows>();
+  private readonly length: number;
+
+  constructor(lastMonth: Month) {
+    this.length = monthSlot(lastMonth) + 1;
+  }
+
+  rows(
+    dimension: TrendDimension | 'overall',
+    scope: string,
+  ): ReadonlyMap<string, Counts> {
+    return this.tables.get(`${dimension} ${scope}`) ?? new Map();
+  }
+
+  /** The row to add to, made on first use. */
+  row(
+    dimension: TrendDimension | 'overall',
+    scope: string,
+    key: string = '',
+  ): Counts {
+    const name = `${dimension} ${scope}`;
+    const rows = this.tables.get(name) ?? new Map<string, Counts>();
+    const counts = rows.get(key) ?? new Int32Array(this.length);
+    this.tables.set(name, rows.set(key, counts));
+    return counts;
+  }
+
+  /** Adds every count of `source` to the same row of a wider region. */
+  addRow(
+    dimension: TrendDimension | 'overall',
+    scope: string,
+    key: string,
+    source: Counts,
+  ): void {
+    const counts = this.row(dimension, scope, key);
+    source.forEach((count, slot) => addAt(counts, slot, count));
+  }
+}
+
+export function totalOf(counts: Counts): number {
+  return counts.reduce((sum, count) => sum + count, 0);
+}

@@ -1,0 +1,109 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { Line } from '@villa/domain/api/nearby';
+import type { TrendMeasure } from '@villa/domain/api/trends';
+import type { LatLng } from '@villa/domain/distance';
+import { FIRST_MONTH, type Month } from '@villa/domain/months';
+import type { Context } from '../context';
+import { perFiguresVersion } from '../db/figures-version';
+import type { Reader } from '../db/store';
+import {
+  linesByNeighbourhood,
+  loadNetwork,
+  neighbourhoodCentres,
+} from '../reference';
+import {
+  readCoverage,
+  readDistrictMonths,
+  type Coverage,
+  type DistrictMonth,
+} from '../statistics';
+import { DealCubeBuilder, type LinesByNeighbourhood } from './deal-cube';
+import { DealFigures } from './deal-figures';
+import { interestFigures } from './interest/figures';
+import { readRolledUpMonths } from './interest/roll-up';
+import type { MeasureFigures } from './measure-figures';
+
+interface Reference {
+  lines: ReadonlyMap<string, Line>;
+  serving: LinesByNeighbourhood;
+  centres: ReadonlyMap<string, LatLng>;
+}
+
+export interface Figures extends Reference {
+  measures: Record<TrendMeasure, MeasureFigures>;
+}
+
+interface Snapshot {
+  reference: Reference;
+  coverage: Coverage;
+  districtMonths: Iterable<DistrictMonth>;
+  interestMonths: { month: Month; cells: string }[];
+}
+
+// A few milliseconds of work each.
+const ROWS_PER_TURN = 500;
+
+async function readSnapshot(db: Reader): Promise<Snapshot> {
+  const { lines } = await loadNetwork(db);
+  return {
+    reference: {
+      lines: new Map(lines.map((line) => [line.key, line])),
+      serving: await linesByNeighbourhood(db),
+      centres: await neighbourhoodCentres(db),
+    },
+    coverage: await readCoverage(db),
+    districtMonths: await readDistrictMonths(db),
+    interestMonths: await readRolledUpMonths(db),
+  };
+}
+
+async function build({
+  reference,
+  coverage,
+  districtMonths,
+  interestMonths,
+}: Snapshot): Promise<Figures> {
+  const builders = {
+    sale: new DealCubeBuilder(coverage.latestMonth('sale') ?? FIRST_MONTH),
+    jeonse: new DealCubeBuilder(coverage.latestMonth('jeonse') ?? FIRST_MONTH),
+  };
+  let rows = 0;
+  for (const districtMonth of districtMonths) {
+    if (rows++ % ROWS_PER_TURN === 0) await letOthersRun();
+    builders[districtMonth.dealType].add(districtMonth);
+  }
+  for (const builder of Object.values(builders)) {
+    for (const districtCode of builder.districtCodes) {
+      builder.finish(districtCode, reference.serving);
+      await letOthersRun();
+    }
+  }
+  return {
+    ...reference,
+    measures: {
+      sale: new DealFigures(builders.sale.cube, 'sale', coverage),
+      jeonse: new DealFigures(builders.jeonse.cube, 'jeonse', coverage),
+      interest: await interestFigures(interestMonths),
+    },
+  };
+}
+
+// The promise is wrapped so that the read ends with the snapshot, and other lookups run during the build.
+const startBuild = perFiguresVersion(async (db) => ({
+  figures: build(await readSnapshot(db)),
+}));
+let lastBuild: Promise<unknown> = Promise.resolve();
+
+/** Kept until the figures change. Call it outside `store.read` and `store.write`. */
+export async function loadFigures({ store }: Context): Promise<Figures> {
+  // A long import changes the figures faster than they can be built, so builds take turns.
+  await Promise.allSettled([lastBuild]);
+  const { figures } = await store.read(startBuild);
+  lastBuild = figures;
+  return figures;
+}
+
+/** Builds the trends ahead of the first request for them. */
+export async function warmTrends(context: Context): Promise<void> {
+  await loadFigures(context);
+}

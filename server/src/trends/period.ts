@@ -1,0 +1,87 @@
+import type {
+  TrendCounts,
+  TrendsQuery,
+  TrendsResponse,
+} from '@villa/domain/api/trends';
+import {
+  FIRST_MONTH,
+  addMonths,
+  clampMonth,
+  windowStart,
+  type Month,
+} from '@villa/domain/months';
+import { monthSlot, type Counts } from './cube';
+
+/** `marked` is a month that is provisional, or loaded for only some of the provinces. */
+export type MonthState = 'missing' | 'marked' | 'settled';
+
+/** The months asked for, each paired with the month one whole period earlier. */
+export interface Period {
+  months: Month[];
+  states: MonthState[];
+  /** True where both months of the pair are settled. */
+  paired: boolean[];
+  firstSlot: number;
+  preceding: TrendsResponse['preceding'];
+}
+
+export function rangeAsked(
+  query: TrendsQuery,
+  latest: Month | null,
+  lastEnded: Month,
+): { from: Month; to: Month } {
+  const held = (month: Month): Month =>
+    clampMonth(month, FIRST_MONTH, lastEnded);
+  const start = held(query.from ?? FIRST_MONTH);
+  const to = clampMonth(query.to ?? latest ?? lastEnded, start, lastEnded);
+  return { from: query.last ? windowStart(to, query.last) : start, to };
+}
+
+export function periodOf(
+  months: Month[],
+  stateOf: (month: Month) => MonthState,
+): Period {
+  const [from = FIRST_MONTH] = months;
+  const states = months.map(stateOf);
+  const paired = months.map(
+    (month, index) =>
+      states[index] === 'settled' &&
+      stateOf(addMonths(month, -months.length)) === 'settled',
+  );
+  const monthsCompared = paired.filter(Boolean).length;
+  const preceding = {
+    from: addMonths(from, -months.length),
+    to: addMonths(from, -1),
+    monthsCompared,
+  };
+  return {
+    months,
+    states,
+    paired,
+    firstSlot: monthSlot(from),
+    preceding: monthsCompared > 0 ? preceding : null,
+  };
+}
+
+/** With `withholds`, a zero in the cube stands for a group too small to show. */
+export function countsIn(
+  period: Period,
+  counts: Counts | undefined,
+  withholds: boolean,
+): TrendCounts {
+  const at = (slot: number): number | null =>
+    counts?.[slot] || (withholds ? null : 0);
+  const { states, paired, firstSlot } = period;
+  const result: TrendCounts = { total: 0, values: [], comparable: null };
+  states.forEach((state, index) => {
+    const value = state === 'missing' ? null : at(firstSlot + index);
+    result.values.push(value);
+    result.total += value ?? 0;
+    const before = paired[index] ? at(firstSlot + index - states.length) : null;
+    if (value === null || before === null) return;
+    result.comparable ??= { current: 0, previous: 0 };
+    result.comparable.current += value;
+    result.comparable.previous += before;
+  });
+  return result;
+}

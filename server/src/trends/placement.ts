@@ -1,0 +1,35 @@
+import { DEAL_TYPES } from '@villa/domain/deals';
+import { DISTRICTS } from '@villa/domain/regions';
+import type { Context } from '../context';
+import { totalOf } from './cube';
+import { loadFigures } from './load-figures';
+
+/** Shares of all market deals, from 0 to 1. */
+export interface PlacementShares {
+  /** In a neighbourhood that no line serves today. */
+  notNearLine: number;
+  /** In a neighbourhood with no known centre, which may be nearer to a line than we can tell. */
+  noCentre: number;
+}
+
+/** Null while there are no deals. Call it outside `store.read` and `store.write`. */
+export async function placementShares(
+  context: Context,
+): Promise<PlacementShares | null> {
+  const { measures, serving, centres } = await loadFigures(context);
+  const neighbourhoods = DEAL_TYPES.flatMap((dealType) =>
+    DISTRICTS.flatMap(({ code }) => [
+      ...measures[dealType].cube.rows('region', code),
+    ]),
+  );
+  let [all, notNearLine, noCentre] = [0, 0, 0];
+  for (const [code, counts] of neighbourhoods) {
+    const deals = totalOf(counts);
+    all += deals;
+    if (!serving.has(code)) notNearLine += deals;
+    if (!centres.has(code)) noCentre += deals;
+  }
+  return all > 0
+    ? { notNearLine: notNearLine / all, noCentre: noCentre / all }
+    : null;
+}

@@ -1,0 +1,9 @@
+import { ancestorsOf } from '@villa/domain/regions';
+
+/** Stands where a region code would for the whole country. */
+export const COUNTRY = '';
+
+/** The country, then each region above this one, widest first. */
+export function scopesAbove(regionCode: string): string[] {
+  return [COUNTRY, ...ancestorsOf(regionCode).map(({ code }) => code)];
+}
