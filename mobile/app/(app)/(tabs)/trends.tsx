@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { TrendsFilters } from '@/components/trends/TrendsFilters';
+import { TrendsHeader } from '@/components/trends/TrendsHeader';
+import { TrendsPanel } from '@/components/trends/TrendsPanel';
+import { Column } from '@/components/ui/Layout';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonBlocks } from '@/components/ui/Skeleton';
+import { useTrends } from '@/hooks/trends/useTrends';
+import { useTrendsView } from '@/hooks/trends/useTrendsView';
+
+const DIMMED = { opacity: 0.55 };
+
+export default function TrendsScreen(): ReactElement {
+  const [view, change] = useTrendsView();
+  const query = useTrends(view, change);
+  const { data, isPlaceholderData: updating } = query;
+  const shown = data?.latestMonth
+    ? { from: data.from, to: data.to }
+    : undefined;
+
+  return (
+    <Screen
+      header={<TrendsHeader view={view} change={change} shown={shown} />}
+      onRefresh={query.refetch}
+    >
+      <TrendsFilters
+        view={view}
+        change={change}
+        shown={shown}
+        latestMonth={data?.latestMonth}
+      />
+      <Column
+        key={view.dimension}
+        gap="lg"
+        aria-busy={updating}
+        style={updating && DIMMED}
+      >
+        <QueryState
+          query={query}
+          skeleton={<SkeletonBlocks heights={[140, 420, 340]} />}
+        >
+          {(trends) => (
+            <TrendsPanel trends={trends} view={view} change={change} />
+          )}
+        </QueryState>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import type { TrendsResponse } from '@villa/domain/api/trends';
+import type { ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+import type { ValueAxis } from '@/components/charts/axes';
+import {
+  bandPath,
+  barsPath,
+  loneHeights,
+  type Heights,
+} from '@/components/charts/paths';
+import { slotWidth, type Plot } from '@/components/charts/plot';
+import { Card } from '@/components/ui/Card';
+import { useWords } from '@/hooks/trends/useWords';
+import { percentOf, stackedShares } from '@/utils/trends/figures';
+import type { TrendRow } from '@/utils/trends/rows';
+import { MonthChart } from './MonthChart';
+import type { ChartedRow } from './MonthReader';
+
+const PERCENT_AXIS: ValueAxis = {
+  min: 0,
+  max: 100,
+  ticks: [0, 25, 50, 75, 100],
+};
+// With fewer points per month than this, bars would shimmer, and the months are joined into areas.
+const ROOM_FOR_BARS = 8;
+
+interface LayerProps {
+  plot: Plot;
+  tops: Heights;
+  bottoms: Heights;
+  marked: boolean[];
+  colour: string;
+}
+
+function Layer({
+  plot,
+  tops,
+  bottoms,
+  marked,
+  colour,
+}: LayerProps): ReactElement {
+  const settled = tops.map((top, index) => (marked[index] ? null : top));
+  const unsettled = tops.map((top, index) => (marked[index] ? top : null));
+  const joined = slotWidth(plot) < ROOM_FOR_BARS;
+  return (
+    <G testID="mix-layer" fill={colour}>
+      {joined && <Path d={bandPath(plot, bottoms, settled)} />}
+      <Path
+        d={barsPath(plot, joined ? loneHeights(settled) : settled, bottoms)}
+      />
+      <Path d={barsPath(plot, unsettled, bottoms)} opacity={0.5} />
+    </G>
+  );
+}
+
+export function MixCard({
+  trends,
+  rows,
+}: {
+  trends: TrendsResponse;
+  rows: TrendRow[];
+}): ReactElement {
+  const { t, format } = useWords();
+  const { overall, provisional } = trends;
+  const stacked = stackedShares(rows, overall);
+  const bands = rows.map(
+    ({ key, name, colour, values }, position): ChartedRow => ({
+      key,
+      name,
+      colour,
+      levels: stacked[position] ?? [],
+      textAt: (index) => {
+        const whole = overall.values[index];
+        return whole
+          ? format.percent(percentOf(values[index] ?? 0, whole))
+          : '–';
+      },
+    }),
+  );
+
+  return (
+    <Card
+      testID="trends-mix"
+      title={t('trends.mix.title')}
+      subtitle={t('trends.mix.hint')}
+    >
+      <MonthChart
+        label={t('trends.mix.title')}
+        trends={trends}
+        rows={bands}
+        axis={PERCENT_AXIS}
+        tickLabel={(tick) => format.percent(tick, 0)}
+        draw={(plot, heights) =>
+          bands.map(({ key, colour }, position) => (
+            <Layer
+              key={key}
+              plot={plot}
+              tops={heights[position] ?? []}
+              bottoms={
+                heights[position - 1] ??
+                provisional.map(() => plot.top + plot.height)
+              }
+              marked={provisional}
+              colour={colour}
+            />
+          ))
+        }
+      />
+    </Card>
+  );
+}

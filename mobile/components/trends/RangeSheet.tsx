@@ -1,0 +1,81 @@
+import { FIRST_MONTH, monthsApart, type Month } from '@villa/domain/months';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Segmented } from '@/components/ui/Segmented';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useWords } from '@/hooks/trends/useWords';
+import type { MonthRange } from '@/utils/trends/view';
+import { MonthPicker } from './MonthPicker';
+
+const ENDS = ['from', 'to'] as const;
+
+interface RangeSheetProps {
+  initial: MonthRange;
+  lastMonth: Month;
+  onApply: (range: MonthRange) => void;
+  onClose: () => void;
+}
+
+export function RangeSheet({
+  initial,
+  lastMonth,
+  onApply,
+  onClose,
+}: RangeSheetProps): ReactElement {
+  const { t, format } = useWords();
+  const [draft, setDraft] = useState(initial);
+  const [end, setEnd] = useState<keyof MonthRange>('from');
+  // An end moved past the other takes it along, and gives it back when it returns.
+  const range =
+    draft.from <= draft.to ? draft : { from: draft[end], to: draft[end] };
+
+  const switchEnd = (next: keyof MonthRange): void => {
+    setDraft(range);
+    setEnd(next);
+  };
+  const apply = (): void => {
+    onApply({ from: range.from, to: range.to });
+    onClose();
+  };
+
+  return (
+    <Sheet
+      visible
+      title={t('trends.range.label')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('trends.range.apply', {
+            count: monthsApart(range.from, range.to) + 1,
+          })}
+          onPress={apply}
+        />
+      }
+    >
+      <Segmented
+        label={t('trends.range.end')}
+        options={ENDS.map((value) => ({
+          value,
+          label: t(`trends.range.${value}`, {
+            month: format.month(range[value]),
+          }),
+        }))}
+        value={end}
+        onChange={switchEnd}
+      />
+      <MonthPicker
+        value={range[end]}
+        min={FIRST_MONTH}
+        max={lastMonth}
+        onChange={(month) => setDraft({ ...draft, [end]: month })}
+      />
+      <Text variant="small" color="secondary" center>
+        {t('trends.range.limits', {
+          first: format.month(FIRST_MONTH),
+          last: format.month(lastMonth),
+        })}
+      </Text>
+    </Sheet>
+  );
+}

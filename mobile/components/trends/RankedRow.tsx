@@ -1,0 +1,98 @@
+import type { Category } from '@villa/domain/categories';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, space } from '@/constants/theme';
+import { RowFigures, type RowProps } from './RowFigures';
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+  },
+  link: { flex: 1 },
+  rank: { minWidth: 26, alignSelf: 'flex-start' },
+  // The tick's touch area reaches into the card's padding, which leaves the bars more room.
+  tick: { width: size.touch, marginRight: -10, alignItems: 'center' },
+});
+
+/** A region's row opens its prices, and its tick charts it. Any other row is one large tick. */
+export function RankedRow({
+  onToggle,
+  ...props
+}: RowProps & { onToggle: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { trends, row } = props;
+  const checkbox = {
+    role: 'checkbox',
+    'aria-checked': row.charted,
+    onPress: onToggle,
+  } as const;
+  const tick = (
+    <Icon
+      name={row.charted ? 'checkmark-circle' : 'ellipse-outline'}
+      size={24}
+      color={row.charted ? 'brand' : 'inputBorder'}
+    />
+  );
+  const content = (
+    <>
+      {(trends.dimension === 'region' || trends.dimension === 'line') && (
+        <Text
+          bold
+          color={row.rank <= 3 ? 'brandText' : 'secondary'}
+          style={styles.rank}
+        >
+          {row.rank}
+        </Text>
+      )}
+      <RowFigures {...props} />
+    </>
+  );
+
+  if (trends.dimension !== 'region') {
+    return (
+      <Touchable
+        testID="trend-row"
+        {...checkbox}
+        disabled={row.total === 0}
+        style={styles.row}
+      >
+        {content}
+        <View style={styles.tick}>{tick}</View>
+      </Touchable>
+    );
+  }
+  const category: Category =
+    trends.measure === 'jeonse' ? 'old_jeonse' : 'old_sale';
+  return (
+    <Row testID="trend-row" gap="none">
+      <Touchable
+        role="link"
+        accessibilityHint={t('trends.ranking.openPrices')}
+        onPress={() =>
+          router.navigate({
+            pathname: '/prices',
+            params: { regionCode: row.key, category },
+          })
+        }
+        style={[styles.row, styles.link]}
+      >
+        {content}
+      </Touchable>
+      <Touchable
+        {...checkbox}
+        aria-label={t('trends.ranking.chart', { name: row.fullName })}
+        style={styles.tick}
+      >
+        {tick}
+      </Touchable>
+    </Row>
+  );
+}

@@ -1,0 +1,75 @@
+import type { TrendsResponse } from '@villa/domain/api/trends';
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from '@/components/ui/Card';
+import { ChangeLabel } from '@/components/ui/ChangeLabel';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useWords } from '@/hooks/trends/useWords';
+import { makeStyles } from '@/hooks/useTheme';
+import { changePercent, isThinChange, largestBy } from '@/utils/trends/figures';
+import { openingSentence } from '@/utils/trends/sentence';
+import { amountText } from '@/utils/trends/wording';
+
+const useStyles = makeStyles(({ colors }) => ({
+  stats: {
+    alignItems: 'flex-start',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    paddingTop: space.md,
+  },
+}));
+
+function Stat({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap="none">
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+export function SummaryCard({
+  trends,
+}: {
+  trends: TrendsResponse;
+}): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const styles = useStyles();
+  const { overall, measure, months } = trends;
+  const busiest =
+    largestBy(
+      [...months.entries()],
+      ([index]) => overall.values[index] ?? 0,
+    )?.[1] ?? trends.to;
+
+  return (
+    <Card testID="trends-summary">
+      <Text variant="heading">{openingSentence(words, trends)}</Text>
+      <Row spread wrap style={styles.stats}>
+        <Stat label={t(`trends.stat.total.${measure}`)}>
+          <Text bold>{amountText(words, measure, overall.total)}</Text>
+        </Stat>
+        <Stat label={t('trends.stat.change')}>
+          <ChangeLabel
+            variant="body"
+            percent={changePercent(overall)}
+            muted={isThinChange(overall)}
+          />
+        </Stat>
+        <Stat label={t('trends.stat.peak')}>
+          <Text bold>{format.month(busiest)}</Text>
+        </Stat>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import { regionLabel } from '@villa/domain/regions';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { RegionPicker } from '@/components/regions/RegionPicker';
+import { GradientHeader } from '@/components/ui/GradientHeader';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { ShareButton } from '@/components/ui/ShareButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ChangeView } from '@/hooks/trends/useTrendsView';
+import { useWords } from '@/hooks/trends/useWords';
+import {
+  paramsOf,
+  type MonthRange,
+  type TrendsView,
+} from '@/utils/trends/view';
+import { rangeText } from '@/utils/trends/wording';
+import { PanelTabs } from './PanelTabs';
+
+interface TrendsHeaderProps {
+  view: TrendsView;
+  change: ChangeView;
+  /** The months on screen, once they are known. */
+  shown: MonthRange | undefined;
+}
+
+const styles = StyleSheet.create({
+  // White text is readable only on the deep end of the gradient.
+  words: { flexShrink: 1, maxWidth: '74%' },
+  region: { marginVertical: -6 },
+  name: { flexShrink: 1 },
+});
+
+export function TrendsHeader({
+  view,
+  change,
+  shown,
+}: TrendsHeaderProps): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const [picking, setPicking] = useState(false);
+  const region = view.regionCode
+    ? regionLabel(view.regionCode, format.language)
+    : t('trends.country');
+
+  return (
+    <GradientHeader>
+      <Row spread>
+        <Column gap="none" style={styles.words}>
+          <Touchable
+            aria-label={t('trends.changeRegion', { region })}
+            onPress={() => setPicking(true)}
+            style={styles.region}
+          >
+            <Row gap="xs">
+              <Text variant="figure" color="onDark" style={styles.name}>
+                {region}
+              </Text>
+              <Icon name="chevron-down" color="onDark" />
+            </Row>
+          </Touchable>
+          <Text variant="small" color="onDark">
+            {shown
+              ? rangeText(words, shown)
+              : t(`trends.title.${view.dimension}`)}
+          </Text>
+        </Column>
+        <ShareButton
+          path="/trends"
+          params={paramsOf(view)}
+          variant="floating"
+        />
+      </Row>
+      <PanelTabs
+        value={view.dimension}
+        onChange={(dimension) => change({ dimension, rows: [] })}
+      />
+      <RegionPicker
+        visible={picking}
+        title={t('trends.pickRegion')}
+        deepest="district"
+        onClose={() => setPicking(false)}
+        onPick={(regionCode) => change({ regionCode })}
+        onPickCountry={() => change({ regionCode: undefined })}
+      />
+    </GradientHeader>
+  );
+}

@@ -1,0 +1,67 @@
+import type { TrendCounts, TrendDimension } from '@villa/domain/api/trends';
+
+/** A change from fewer than this says little, and is greyed. */
+const THIN_BASE = 20;
+
+export function isBandDimension(
+  dimension: TrendDimension,
+): dimension is 'price_band' | 'area_band' {
+  return dimension === 'price_band' || dimension === 'area_band';
+}
+
+export function percentOf(part: number, whole: number): number {
+  return whole > 0 ? (100 * part) / whole : 0;
+}
+
+export function changePercent({ comparable }: TrendCounts): number | null {
+  if (!comparable?.previous) return null;
+  return percentOf(
+    comparable.current - comparable.previous,
+    comparable.previous,
+  );
+}
+
+export function isThinChange({ comparable }: TrendCounts): boolean {
+  return (comparable?.previous ?? 0) < THIN_BASE;
+}
+
+/** Percentage points by which a row's share of the whole grew since the period before. */
+export function shareGain(
+  { comparable: part }: TrendCounts,
+  { comparable: whole }: TrendCounts,
+): number {
+  if (!part || !whole?.current || !whole.previous) return 0;
+  return (
+    percentOf(part.current, whole.current) -
+    percentOf(part.previous, whole.previous)
+  );
+}
+
+export function largestBy<Item>(
+  items: readonly Item[],
+  sizeOf: (item: Item) => number,
+): Item | undefined {
+  return [...items].sort((a, b) => sizeOf(b) - sizeOf(a))[0];
+}
+
+export function lastIndexWithValue(values: readonly (number | null)[]): number {
+  return values.reduce<number>(
+    (last, value, index) => (value === null ? last : index),
+    0,
+  );
+}
+
+/** For each row in turn, the percentage of each month that it and the rows before it hold. */
+export function stackedShares(
+  rows: readonly TrendCounts[],
+  overall: TrendCounts,
+): (number | null)[][] {
+  return rows.map((_, position) =>
+    overall.values.map((whole, index) => {
+      const sum = rows
+        .slice(0, position + 1)
+        .reduce((held, row) => held + (row.values[index] ?? 0), 0);
+      return whole ? percentOf(sum, whole) : null;
+    }),
+  );
+}

@@ -1,0 +1,87 @@
+import { GENDERS } from '@villa/domain/api/accounts';
+import type { TrendSeries, TrendsResponse } from '@villa/domain/api/trends';
+import { regionLabel } from '@villa/domain/regions';
+import { josa } from 'es-hangul';
+import {
+  changePercent,
+  isBandDimension,
+  isThinChange,
+  largestBy,
+  percentOf,
+  shareGain,
+} from './figures';
+import { amountText, rowName, type Words } from './wording';
+
+/** Anything less would read as 0.0. */
+const SMALLEST_MOVE = 0.05;
+
+function leaderSentence(
+  words: Words,
+  trends: TrendsResponse,
+  leader: TrendSeries,
+): string {
+  const { t, format } = words;
+  const own = rowName(words, trends, leader);
+  const name = own.within ? regionLabel(leader.key, format.language) : own.name;
+  const change = isThinChange(leader) ? 0 : (changePercent(leader) ?? 0);
+  const others =
+    trends.series.filter(({ total }) => total === leader.total).length - 1;
+  const values = {
+    name,
+    subject: josa(name, '이/가'),
+    others,
+    noun: t(`trends.noun.${trends.measure}`),
+    amount: amountText(words, trends.measure, leader.total),
+    change: format.percent(Math.abs(change)),
+  };
+  if (others > 0) return t('trends.sentence.tie', values);
+  if (Math.abs(change) < SMALLEST_MOVE)
+    return t('trends.sentence.leader', values);
+  return t(
+    change > 0 ? 'trends.sentence.leaderUp' : 'trends.sentence.leaderDown',
+    values,
+  );
+}
+
+function bandSentence(
+  words: Words,
+  trends: TrendsResponse,
+  leader: TrendSeries,
+  share: string,
+): string {
+  const { t } = words;
+  const gainer =
+    largestBy(trends.series, (band) => shareGain(band, trends.overall)) ??
+    leader;
+  const gain = isThinChange(trends.overall)
+    ? 0
+    : shareGain(gainer, trends.overall);
+  const values = {
+    share,
+    noun: t(`trends.noun.${trends.measure}`),
+    name: rowName(words, trends, leader).name,
+    gainer: rowName(words, trends, gainer).name,
+    points: gain.toFixed(1),
+  };
+  if (gain < SMALLEST_MOVE) return t('trends.sentence.band', values);
+  return t(
+    gainer === leader
+      ? 'trends.sentence.bandHeld'
+      : 'trends.sentence.bandShift',
+    values,
+  );
+}
+
+/** The one sentence that opens a panel. */
+export function openingSentence(words: Words, trends: TrendsResponse): string {
+  const leader = largestBy(trends.series, ({ total }) => total);
+  if (!leader) return '';
+  const share = words.format.percent(
+    percentOf(leader.total, trends.overall.total),
+  );
+  const gender = GENDERS.find((key) => key === leader.key);
+  if (gender) return words.t(`trends.sentence.${gender}`, { share });
+  return isBandDimension(trends.dimension)
+    ? bandSentence(words, trends, leader, share)
+    : leaderSentence(words, trends, leader);
+}

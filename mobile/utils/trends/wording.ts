@@ -1,0 +1,103 @@
+import type {
+  TrendMeasure,
+  TrendSeries,
+  TrendsResponse,
+} from '@villa/domain/api/trends';
+import { GENDERS } from '@villa/domain/api/accounts';
+import { areaInUnit } from '@villa/domain/area';
+import {
+  AREA_BANDS,
+  AREA_BAND_EDGES,
+  PRICE_BANDS,
+  PRICE_BAND_EDGES,
+} from '@villa/domain/bands';
+import { findRegion } from '@villa/domain/regions';
+import type { TFunction } from 'i18next';
+import type { Format } from '@/utils/format';
+import { distinctName, ownName, parentsLabel } from '@/utils/region-names';
+import type { MonthRange } from './view';
+
+export interface Words {
+  t: TFunction;
+  format: Format;
+}
+
+export interface RowName {
+  name: string;
+  /** The wider region, where the panel spans several. */
+  within?: string;
+  /** Tells it from its namesakes in a legend. */
+  fullName: string;
+}
+
+export function amountText(
+  { t, format }: Words,
+  measure: TrendMeasure,
+  amount: number,
+): string {
+  return t(`trends.amount.${measure}`, { amount: format.count(amount) });
+}
+
+export function rangeText({ format }: Words, { from, to }: MonthRange): string {
+  return from === to
+    ? format.month(from)
+    : `${format.month(from)} – ${format.month(to)}`;
+}
+
+function priceBandName({ t, format }: Words, key: string): string {
+  const index = PRICE_BANDS.findIndex((band) => band === key);
+  const [low, high] = [
+    PRICE_BAND_EDGES[index - 1],
+    PRICE_BAND_EDGES[index],
+  ].map((won) => won && format.money(won));
+  if (!low) return t('trends.band.priceUnder', { high });
+  return high
+    ? t('trends.band.between', { low, high })
+    : t('trends.band.priceOver', { low });
+}
+
+function areaBandName({ t, format }: Words, key: string): string {
+  const index = AREA_BANDS.findIndex((band) => band === key);
+  const [low = 0, high = 0] = [
+    AREA_BAND_EDGES[index - 1],
+    AREA_BAND_EDGES[index],
+  ];
+  if (!low) return t('trends.band.areaUnder', { high: format.area(high) });
+  if (!high) return t('trends.band.areaOver', { low: format.area(low) });
+  return t('trends.band.between', {
+    low: format.count(areaInUnit(low, format.unit), 1),
+    high: format.area(high),
+  });
+}
+
+function regionRowName(
+  { format: { language } }: Words,
+  { regionCode, series }: TrendsResponse,
+  code: string,
+): RowName {
+  const isDirectlyInside = findRegion(code)?.parentCode === regionCode;
+  return {
+    name: ownName(code, language),
+    within: isDirectlyInside ? undefined : parentsLabel(code, language),
+    fullName: distinctName(
+      code,
+      series.map(({ key }) => key),
+      language,
+    ),
+  };
+}
+
+export function rowName(
+  words: Words,
+  trends: TrendsResponse,
+  row: TrendSeries,
+): RowName {
+  const { dimension } = trends;
+  const alone = (name: string): RowName => ({ name, fullName: name });
+  const gender = GENDERS.find((key) => key === row.key);
+  if (gender) return alone(words.t(`trends.gender.${gender}`));
+  if (dimension === 'region') return regionRowName(words, trends, row.key);
+  if (dimension === 'price_band') return alone(priceBandName(words, row.key));
+  if (dimension === 'area_band') return alone(areaBandName(words, row.key));
+  return alone(words.format.language === 'ko' ? row.label : row.labelEn);
+}
