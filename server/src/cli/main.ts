@@ -24,6 +24,17 @@ program
   );
 
 program
+  .command('import')
+  .description('load deal files, saved feed replies and reference files')
+  .argument('<paths...>', 'files or folders')
+  .option('--json', 'print the report as JSON')
+  .option('--force', 'replace stored data even with a file that looks older')
+  .action(
+    async (paths: string[], options: { json?: boolean; force?: boolean }) =>
+      (await import('./import')).runImport(paths, options),
+  );
+
+program
   .command('moderator')
   .description('grant or withdraw the moderator role')
   .addArgument(program.createArgument('<action>').choices(['add', 'remove']))

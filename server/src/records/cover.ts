@@ -1,6 +1,6 @@
 import { DealFlag, type Deal, type DealType } from '@villa/domain/deals';
 import type { Month } from '@villa/domain/months';
-import { daysBetween, type Days } from '../statistics';
+import { allDays, daysBetween, type Days } from '../statistics';
 
 /** Blank, 신규 and 갱신, as `Deal.flags` holds them. Receipts are stored in this order. Sales are all blank. */
 export const CONTRACT_KINDS: readonly number[] = [
@@ -14,7 +14,7 @@ export interface Cover {
   days: Days;
   kinds: readonly number[];
   /** Null for the whole district. */
-  neighbourhood: string | null;
+  neighbourhoods: readonly string[] | null;
 }
 
 /** What one source holds for one month. */
@@ -28,6 +28,19 @@ export interface SourceMonth {
   askedAreas: readonly string[];
 }
 
+export function wholeMonth(
+  dealType: DealType,
+  month: Month,
+  districts: Map<string, Deal[]>,
+): SourceMonth {
+  const cover = {
+    days: allDays(month),
+    kinds: CONTRACT_KINDS,
+    neighbourhoods: null,
+  };
+  return { dealType, month, cover, districts, askedAreas: [] };
+}
+
 export function contractKindOf(flags: number): number {
   return flags & (DealFlag.newLease | DealFlag.renewal);
 }
@@ -38,11 +51,11 @@ export function hasDay(days: Days, day: number): boolean {
 
 export function isCovered(
   deal: Deal,
-  { days, kinds, neighbourhood }: Cover,
+  { days, kinds, neighbourhoods }: Cover,
 ): boolean {
   return (
     hasDay(days, deal.day) &&
     kinds.includes(contractKindOf(deal.flags)) &&
-    (neighbourhood === null || neighbourhood === deal.neighbourhood)
+    (neighbourhoods?.includes(deal.neighbourhood) ?? true)
   );
 }

@@ -1,7 +1,6 @@
 import type { Deal } from '@villa/domain/deals';
 import type { Context } from '../context';
-import { CONTRACT_KINDS, storeSource, type SourceMonth } from '../records';
-import { allDays } from '../statistics';
+import { storeSource, wholeMonth, type SourceMonth } from '../records';
 
 /** An older villa sold in 화곡동 for 4,000,000 KRW per m², unless told otherwise. */
 export function makeDeal(overrides: Partial<Deal> = {}): Deal {
@@ -33,21 +32,14 @@ export async function importDeals(
   const months = new Map<string, SourceMonth>();
   for (const deal of deals.map((each) => makeDeal(each))) {
     const { dealType, month, districtCode } = deal;
-    const source: SourceMonth = months.get(dealType + month) ?? {
-      dealType,
-      month,
-      cover: {
-        days: allDays(month),
-        kinds: CONTRACT_KINDS,
-        neighbourhood: null,
-      },
-      districts: new Map(),
-      askedAreas: [],
-    };
+    const source =
+      months.get(dealType + month) ?? wholeMonth(dealType, month, new Map());
     const district = source.districts.get(districtCode) ?? [];
     district.push(deal);
     source.districts.set(districtCode, district);
     months.set(dealType + month, source);
   }
-  await storeSource(context, [...months.values()], true);
+  await context.store.write((tx) =>
+    storeSource(tx, [...months.values()], context.now(), true),
+  );
 }

@@ -1,11 +1,15 @@
 import type { Deal, DealType } from '@villa/domain/deals';
 import type { Month } from '@villa/domain/months';
-import type { Context } from '../context';
-import { bumpFiguresVersion } from '../db/figures-version';
-import type { Reader, Writer } from '../db/store';
-import { compareDeals, dealsOf, readBatches, replaceBatches } from '../deals';
-import { readReceipt, updateStatistics, writeReceipt } from '../statistics';
-import { isCovered, type SourceMonth } from './cover';
+import { bumpFiguresVersion } from '../../db/figures-version';
+import type { Reader, Writer } from '../../db/store';
+import {
+  compareDeals,
+  dealsOf,
+  readBatches,
+  replaceBatches,
+} from '../../deals';
+import { readReceipt, updateStatistics, writeReceipt } from '../../statistics';
+import { isCovered, type SourceMonth } from '../cover';
 import { judge, type Judgement, type StaleCause } from './judge';
 import { clearEarly, isObtainedEarly, markEarly, noteDays } from './receive';
 
@@ -48,6 +52,7 @@ async function weighOffers(
     batches.map((batch) => [batch.districtCode, dealsOf(batch)]),
   );
   return [...districts].map(([districtCode, offered]) => {
+    offered.sort(compareDeals);
     const held = stored.get(districtCode) ?? [];
     const covered = held.filter((deal) => isCovered(deal, cover));
     const outside = held.filter((deal) => !isCovered(deal, cover));
@@ -137,20 +142,17 @@ async function storeMonth(
   return { changed: replacements.size > 0 || isReceiptChanged, kept };
 }
 
-/** Replaces what one source covers. Its deals and their statistics appear together or not at all. */
-export function storeSource(
-  context: Context,
+/** Replaces what one source covers, with the statistics built on it. */
+export async function storeSource(
+  tx: Writer,
   months: readonly SourceMonth[],
+  now: Date,
   force: boolean,
 ): Promise<StoreOutcome> {
-  for (const { districts } of months)
-    for (const deals of districts.values()) deals.sort(compareDeals);
-  return context.store.write(async (tx) => {
-    const outcomes: StoreOutcome[] = [];
-    for (const source of months)
-      outcomes.push(await storeMonth(tx, source, context.now(), force));
-    const changed = outcomes.some((outcome) => outcome.changed);
-    if (changed) await bumpFiguresVersion(tx);
-    return { changed, kept: outcomes.flatMap(({ kept }) => kept) };
-  });
+  const outcomes: StoreOutcome[] = [];
+  for (const source of months)
+    outcomes.push(await storeMonth(tx, source, now, force));
+  const changed = outcomes.some((outcome) => outcome.changed);
+  if (changed) await bumpFiguresVersion(tx);
+  return { changed, kept: outcomes.flatMap(({ kept }) => kept) };
 }

@@ -1,7 +1,7 @@
 import type { Deal } from '@villa/domain/deals';
 import { addMonths, koreanDay, type Month } from '@villa/domain/months';
-import type { MonthReceipt } from '../statistics';
-import { CONTRACT_KINDS, contractKindOf, hasDay, type Cover } from './cover';
+import type { MonthReceipt } from '../../statistics';
+import { CONTRACT_KINDS, contractKindOf, hasDay, type Cover } from '../cover';
 
 const REPORTS_DUE_MS = 31 * 24 * 60 * 60 * 1000;
 

@@ -1,5 +1,5 @@
 import { DealFlag, type Deal } from '@villa/domain/deals';
-import { compareFacts } from '../deals';
+import { compareFacts } from '../../deals';
 
 /** Why a source is taken for an older or cut-off download of what the store holds. */
 export type StaleCause = 'nothing_new' | 'fewer_cancellations' | 'much_shorter';

@@ -1,0 +1,126 @@
+import { addMonths, type Month } from '@villa/domain/months';
+import { regionLabel } from '@villa/domain/regions';
+import type {
+  DealsReport,
+  FileReport,
+  ImportReport,
+  SkipReason,
+  StaleCause,
+} from '../records';
+
+const SKIP_LABELS: Record<SkipReason, string> = {
+  monthly_rent: 'monthly-rent leases',
+  no_price: 'with no price',
+  under_5_m2: 'under 5 m²',
+  before_2014_07: 'from before 2014-07',
+  running_month: 'in a month that has not ended',
+  unknown_district: 'in an unknown district',
+  unreadable: 'with a value that cannot be read',
+  older_download: 'from an older or cut-off download',
+};
+const STALE_LABELS: Record<StaleCause, string> = {
+  nothing_new: 'lacks stored rows and brings nothing new',
+  fewer_cancellations: 'has fewer cancellations',
+  much_shorter: 'is much shorter',
+};
+const LINES_PER_LIST = 10;
+
+const number = (count: number): string => count.toLocaleString('en');
+
+/** Unbroken runs, as in `2014-07 to 2016-06, 2026-05`. */
+function monthRuns(months: readonly Month[]): string {
+  const firsts = months.filter(
+    (month) => !months.includes(addMonths(month, -1)),
+  );
+  const lasts = months.filter((month) => !months.includes(addMonths(month, 1)));
+  return firsts
+    .map((first, index) =>
+      first === lasts[index] ? first : `${first} to ${lasts[index]}`,
+    )
+    .join(', ');
+}
+
+function shortList(lines: readonly string[]): string[] {
+  const more =
+    lines.length > LINES_PER_LIST ? ['and more; --json lists them'] : [];
+  return [...lines.slice(0, LINES_PER_LIST), ...more].map(
+    (line) => `  ${line}`,
+  );
+}
+
+function dealLines(file: string, { kept, problems }: DealsReport): string[] {
+  const keptLines = kept.map(
+    ({ districtCode, month, cause, storedRows, offeredRows }) =>
+      `${regionLabel(districtCode, 'ko')} ${month}: the file ${STALE_LABELS[cause]} (${offeredRows} rows against ${storedRows} stored)`,
+  );
+  return [
+    ...(kept.length > 0
+      ? [
+          `${file} looks older or cut off, so the stored deals were kept for these. --force replaces them.`,
+        ]
+      : []),
+    ...shortList(keptLines),
+    ...(problems.length > 0 ? [`${file} has rows that were left out:`] : []),
+    ...shortList(
+      problems.map(({ line, message }) => `line ${line}: ${message}`),
+    ),
+  ];
+}
+
+function fileLines(report: FileReport): string[] {
+  switch (report.kind) {
+    case 'deals':
+      return dealLines(report.file, report);
+    case 'reference':
+      return [
+        `${report.file}: ${report.contents}, ${number(report.read)} rows read, ${number(report.stored)} stored`,
+        ...Object.entries(report.skipped).map(
+          ([reason, count]) => `  skipped ${number(count)} ${reason}`,
+        ),
+        ...report.notes.map((note) => `  ${note}`),
+      ];
+    case 'empty':
+      return [
+        `${report.file} is an answer with no deals, which erases nothing.`,
+      ];
+    case 'refused':
+      return [`Refused ${report.file}: ${report.cause}`];
+  }
+}
+
+function totalLines({
+  files,
+  rowsRead,
+  stored,
+  marketDeals,
+  skipped,
+  months,
+}: ImportReport): string[] {
+  const dealFiles = new Set(
+    files.filter(({ kind }) => kind === 'deals').map(({ file }) => file),
+  ).size;
+  if (dealFiles === 0) return [];
+  return [
+    `Read ${number(rowsRead)} rows from ${dealFiles} deal ${dealFiles === 1 ? 'file' : 'files'}.`,
+    `  stored ${number(stored)}: ${number(marketDeals)} market deals, ${number(stored - marketDeals)} cancelled or bought by a public body`,
+    ...Object.entries(skipped).map(
+      ([reason, count]) =>
+        `  skipped ${number(count)} ${SKIP_LABELS[reason as SkipReason]}`,
+    ),
+    ...(months.sale.length > 0
+      ? [`Sales cover ${monthRuns(months.sale)}.`]
+      : []),
+    ...(months.jeonse.length > 0
+      ? [`Leases cover ${monthRuns(months.jeonse)}.`]
+      : []),
+  ];
+}
+
+/** The report as the operator reads it. Control characters from a file never reach the terminal. */
+export function reportLines(report: ImportReport): string[] {
+  return [
+    ...totalLines(report),
+    ...report.files.flatMap(fileLines),
+    ...(report.changed ? [] : ['Nothing changed.']),
+  ].map((line) => line.replace(/\p{Cc}/gu, ' '));
+}

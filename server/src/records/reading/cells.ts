@@ -1,0 +1,102 @@
+import { DealFlag } from '@villa/domain/deals';
+
+// Each reader takes tidied text, and returns null for what it cannot read without guessing.
+
+const KRW_PER_UNIT = 10_000;
+const AREA_STEPS_PER_M2 = 10_000;
+const BLANK = /^(-|–|—|n\/?a|#n\/a|nan|null|none)$/i;
+
+/** Full-width digits become plain ones, and the many spellings of "nothing" become ''. */
+export function tidy(cell: string): string {
+  const text = cell
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    // Spreadsheet users keep a value as text with ="…" or a leading apostrophe.
+    .replace(/^="(.*)"$|^'|^"(.*)"$/, '$1$2')
+    .replace('−', '-')
+    .trim();
+  return BLANK.test(text) ? '' : text;
+}
+
+/** Reads `31,500`, `31 500` and `31500.0`. `31.500` could mean two things. */
+export function readWhole(text: string): number | null {
+  if (text === '') return 0;
+  const digits =
+    /^([+-]?(?:\d{1,9}|\d{1,3}(?:[, ']\d{3}){1,2}))(?:[.,]0{1,2}|\.0{4,})?$/.exec(
+      text,
+    )?.[1];
+  return digits === undefined ? null : Number(digits.replace(/[, ']/g, '')) + 0;
+}
+
+/** In KRW. */
+export function readAmount(text: string): number | null {
+  const amount = readWhole(text.replace(/ ?만 ?원$/, ''));
+  return amount === null ? null : amount * KRW_PER_UNIT;
+}
+
+/** No villa has a thousand square metres, so a lone comma is a decimal one. */
+export function readArea(text: string): number | null {
+  if (text === '') return 0;
+  const number = /^([+-]?(?:\d{1,6}(?:[.,]\d*)?|[.,]\d+)) ?(?:m2)?$/.exec(
+    text.replace(/,(?=\d{3}\.)/, ''),
+  )?.[1];
+  if (number === undefined) return null;
+  return (
+    Math.round(Number(number.replace(',', '.')) * AREA_STEPS_PER_M2) /
+    AREA_STEPS_PER_M2
+  );
+}
+
+export function readFloor(text: string): number | null {
+  const floor = readWhole(
+    text
+      .replace(/ ?층$/, '')
+      .replace(/^(?:b|지하?) ?(\d+)$|^\((\d+)\)$/i, '-$1$2'),
+  );
+  return floor !== null && Math.abs(floor) < 1000 ? floor : null;
+}
+
+export function readYear(text: string): number | null {
+  const year = readWhole(text.replace(/ ?년$/, ''));
+  return year !== null && year >= 0 && year <= 9999 ? year : null;
+}
+
+function oneOf<Value>(
+  meanings: Record<string, Value>,
+): (text: string) => Value | null {
+  const known = new Map(Object.entries(meanings));
+  return (text) => known.get(text.replaceAll(' ', '')) ?? null;
+}
+
+export const readLeaseType = oneOf({
+  '': 'unstated',
+  전세: 'jeonse',
+  월세: 'rent',
+  준월세: 'rent',
+  준전세: 'rent',
+} as const);
+
+export const readContractKind = oneOf<number>({
+  '': 0,
+  신규: DealFlag.newLease,
+  갱신: DealFlag.renewal,
+});
+
+/** A cancelled deal has the day of its cancellation, in any spelling, or a mark. */
+export function readCancellation(text: string): number | null {
+  if (/^(0|n|x|no|false|정상)?$/i.test(text)) return 0;
+  return /\d|^(o|y|yes|true|해제|#+)$/i.test(text) ? DealFlag.cancelled : null;
+}
+
+export function readBuyer(text: string): number {
+  return text.includes('공공') ? DealFlag.publicBuyer : 0;
+}
+
+export function readDealing(text: string): number {
+  return text.includes('직거래') ? DealFlag.direct : 0;
+}
+
+export function namesVillas(text: string): boolean {
+  return /연립|다세대/.test(text);
+}

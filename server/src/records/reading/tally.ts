@@ -1,0 +1,70 @@
+import type { Deal, DealType } from '@villa/domain/deals';
+import type { Month } from '@villa/domain/months';
+import type { ResolvedAddress } from '@villa/domain/regions';
+import { daysBetween, type Days } from '../../statistics';
+
+export type SkipReason =
+  | 'monthly_rent'
+  | 'no_price'
+  | 'under_5_m2'
+  | 'before_2014_07'
+  | 'running_month'
+  | 'unknown_district'
+  | 'unreadable'
+  | 'older_download';
+
+/** A row that the operator should look at. */
+export interface RowProblem {
+  line: number;
+  message: string;
+}
+
+export interface MonthTally {
+  /** The days on which it has rows. */
+  days: Days;
+  districts: Map<string, Deal[]>;
+}
+
+const PROBLEMS_LISTED = 100;
+
+/** What the rows of one table came to. */
+export class Tally {
+  rowsRead = 0;
+  readonly skipped: Partial<Record<SkipReason, number>> = {};
+  /** The first ones only; `skipped` counts them all. */
+  readonly problems: RowProblem[] = [];
+  readonly deals: Deal[] = [];
+  readonly months = new Map<Month, MonthTally>();
+  readonly kinds = new Set<number>();
+  readonly places = new Set<ResolvedAddress>();
+
+  constructor(readonly dealType: DealType) {}
+
+  skip(reason: SkipReason): undefined {
+    this.skipped[reason] = (this.skipped[reason] ?? 0) + 1;
+  }
+
+  report(reason: SkipReason, line: number, message: string): void {
+    this.skip(reason);
+    if ((this.skipped[reason] ?? 0) <= PROBLEMS_LISTED)
+      this.problems.push({ line, message });
+  }
+
+  /** Any row widens the cover, even one that is then skipped. Returns the list for its deal. */
+  cover(
+    place: ResolvedAddress,
+    month: Month,
+    day: number,
+    kind: number,
+  ): Deal[] {
+    let tally = this.months.get(month);
+    if (!tally)
+      this.months.set(month, (tally = { days: 0, districts: new Map() }));
+    let deals = tally.districts.get(place.districtCode);
+    if (!deals) tally.districts.set(place.districtCode, (deals = []));
+    tally.days |= daysBetween(day, day);
+    this.kinds.add(kind);
+    this.places.add(place);
+    return deals;
+  }
+}

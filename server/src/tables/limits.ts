@@ -1,0 +1,16 @@
+import { RefusedFile } from './sheet';
+
+const MB = 1024 * 1024;
+
+/** A year of leases for all Korea is about 60 MB as CSV. */
+export const MAX_FILE_BYTES = 256 * MB;
+export const MAX_UNPACKED_BYTES = 1024 * MB;
+export const MAX_ROW_LENGTH = 32_768;
+/** How far down a header is looked for. */
+export const MAX_HEADER_LINE = 200;
+
+export function tooLarge(what: string, limitBytes: number): RefusedFile {
+  return new RefusedFile(
+    `${what} over the limit of ${limitBytes / MB} MB. Download a shorter period in each file.`,
+  );
+}

@@ -1,0 +1,40 @@
+import { readFile, stat } from 'node:fs/promises';
+import { delimitedSheet } from './delimited';
+import { MAX_FILE_BYTES, tooLarge } from './limits';
+import { RefusedFile, type Decode, type Sheet } from './sheet';
+import { readText } from './text';
+
+export type FileContents =
+  { sheets: Sheet[] } | { markup: string; decode: Decode };
+
+const ZIP_MARK = '504b';
+const OLD_OFFICE_MARK = 'd0cf11e0';
+
+/** Tells a workbook, delimited text and XML apart by their first bytes. */
+export async function openBytes(bytes: Buffer): Promise<FileContents> {
+  const mark = bytes.toString('hex', 0, 4);
+  if (mark === '') throw new RefusedFile('It is empty. Download it again.');
+  if (mark.startsWith(`${ZIP_MARK}0`))
+    return { sheets: await (await import('./workbook')).workbookSheets(bytes) };
+  if (mark === OLD_OFFICE_MARK) {
+    throw new RefusedFile(
+      'It is an old (XLS) or password-protected workbook. Save it as XLSX or CSV, without a password.',
+    );
+  }
+  const { text, decode } = readText(bytes);
+  const opening = text.slice(0, 1024);
+  if (opening.includes('\0'))
+    throw new RefusedFile('It is not a CSV, XLSX or XML file.');
+  return /^\s*<[?!a-z]/i.test(opening)
+    ? { markup: text, decode }
+    : { sheets: [delimitedSheet(text, decode)] };
+}
+
+export async function openFile(file: string): Promise<FileContents> {
+  const details = await stat(file);
+  if (details.isDirectory())
+    throw new RefusedFile('It is a folder with no file that can be read.');
+  if (!details.isFile()) throw new RefusedFile('It is not a regular file.');
+  if (details.size > MAX_FILE_BYTES) throw tooLarge('It is', MAX_FILE_BYTES);
+  return openBytes(await readFile(file));
+}
