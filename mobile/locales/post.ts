@@ -2,7 +2,6 @@ import type { Translation } from './translation';
 
 export const en = {
   editTitle: 'Edit listing',
-  signInHint: 'Sign in to post a villa and manage your listings.',
   notYours: 'Only its owner can edit this listing',
   steps: {
     deal: 'Price',
@@ -43,9 +42,6 @@ export const en = {
   review: {
     edit: 'Edit',
     missing: 'Missing',
-    yes: 'Yes',
-    no: 'No',
-    direct: 'Direct deal',
     spot: 'Spot on the map',
     pending: 'You can publish once every photo is uploaded.',
   },
@@ -127,7 +123,6 @@ export const en = {
 
 export const ko: Translation<typeof en> = {
   editTitle: '매물 수정',
-  signInHint: '로그인하면 매물을 등록하고 관리할 수 있습니다.',
   notYours: '등록한 사람만 수정할 수 있습니다',
   steps: {
     deal: '가격',
@@ -165,9 +160,6 @@ export const ko: Translation<typeof en> = {
   review: {
     edit: '수정',
     missing: '미입력',
-    yes: '예',
-    no: '아니요',
-    direct: '직거래',
     spot: '지도 위치',
     pending: '사진이 모두 올라가면 등록할 수 있습니다.',
   },

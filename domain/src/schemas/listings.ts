@@ -25,7 +25,7 @@ export type ValidListing = ListingFacts & {
 };
 
 // A presale may be finished some years from now.
-const LAST_BUILT_YEAR = new Date().getFullYear() + 5;
+export const LAST_BUILT_YEAR = new Date().getFullYear() + 5;
 
 const text = Joi.string().normalize('NFC').trim();
 const wholeNumber = Joi.number().integer();
@@ -108,8 +108,11 @@ function priceOf(field: PriceField): Joi.Schema {
   });
 }
 
-// Valuation needs a neighbourhood, which the address may name when the code does not.
-function narrowestRegion({ regionCode, address }: ListingFacts): string | null {
+/** Valuation needs a neighbourhood, which the address may name when the code does not. */
+export function narrowestRegion({
+  regionCode,
+  address,
+}: Pick<ListingFacts, 'regionCode' | 'address'>): string | null {
   if (!regionCode || neighbourhoodNameOf(regionCode)) return regionCode;
   const named = regionCodeOfAddress(address ?? '');
   return named?.startsWith(regionCode) ? named : regionCode;

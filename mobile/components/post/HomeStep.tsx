@@ -1,0 +1,80 @@
+import { CHOSEN_THEMES } from '@villa/domain/themes';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AreaField } from '@/components/ui/AreaField';
+import { Card } from '@/components/ui/Card';
+import { NumberField } from '@/components/ui/NumberField';
+import { Pill, PillStrip } from '@/components/ui/Pill';
+import { usePostField } from '@/hooks/post/usePostField';
+import { FlagField, WordsField } from './fields';
+
+function ThemePills(): ReactElement {
+  const { t } = useTranslation();
+  const { value, onChange } = usePostField('themes');
+  return (
+    <PillStrip wrap>
+      {CHOSEN_THEMES.map((theme) => (
+        <Pill
+          key={theme}
+          label={t(`listings.theme.${theme}`)}
+          selected={value.includes(theme)}
+          onPress={() =>
+            onChange(
+              value.includes(theme)
+                ? value.filter((held) => held !== theme)
+                : [...value, theme],
+            )
+          }
+        />
+      ))}
+    </PillStrip>
+  );
+}
+
+export function HomeStep(): ReactElement {
+  const { t } = useTranslation();
+  const optional = (label: string): string => t('post.optional', { label });
+  const isPresale = usePostField('dealType').value === 'presale';
+  return (
+    <>
+      <Card>
+        <AreaField
+          label={t('listings.field.areaM2')}
+          {...usePostField('areaM2')}
+        />
+        <NumberField
+          label={t('listings.field.rooms')}
+          {...usePostField('rooms')}
+        />
+        <NumberField
+          kind="signed"
+          label={t('listings.field.floor')}
+          hint={t('post.floorHint')}
+          {...usePostField('floor')}
+        />
+        <NumberField
+          label={optional(t('listings.field.builtYear'))}
+          {...usePostField('builtYear')}
+        />
+        {!isPresale && (
+          <FlagField name="isNewBuild" label={t('listings.newBuild')} />
+        )}
+      </Card>
+      <Card title={t('listings.field.themes')} subtitle={t('post.themesHint')}>
+        <ThemePills />
+      </Card>
+      <Card>
+        <WordsField
+          name="title"
+          label={optional(t('post.title'))}
+          hint={t('post.titleHint')}
+        />
+        <WordsField
+          name="description"
+          multiline
+          label={optional(t('listings.field.description'))}
+        />
+      </Card>
+    </>
+  );
+}

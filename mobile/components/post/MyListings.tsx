@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
+import {
+  useMyListings,
+  useOwnerAction,
+  type OwnerAction,
+} from '@/hooks/post/useMyListings';
+import { draftKey, useListingDrafts } from '@/stores/listing-drafts';
+import { MyListingCard } from './MyListingCard';
+
+const openForm = (): void => router.push('/post');
+
+function ConfirmAction({
+  action,
+  onClose,
+}: {
+  action: OwnerAction;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const request = useOwnerAction();
+  // The dialog steps aside for the request, since it would cover Sign-in after a 401.
+  return (
+    <ConfirmDialog
+      visible={!request.isPending}
+      danger={action.kind === 'delete'}
+      title={t(`post.mine.confirm.${action.kind}.title`)}
+      message={t(`post.mine.confirm.${action.kind}.message`)}
+      confirmLabel={t(`post.mine.${action.kind}`)}
+      error={request.error}
+      onConfirm={() => request.mutate(action, { onSuccess: onClose })}
+      onCancel={onClose}
+    />
+  );
+}
+
+export function MyListings({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation();
+  const [action, setAction] = useState<OwnerAction | null>(null);
+  const hasUnsavedWork = useListingDrafts(
+    ({ byKey }) => draftKey(userId) in byKey,
+  );
+  return (
+    <>
+      <PagedList
+        query={useMyListings()}
+        keyOf={({ id }) => id}
+        renderItem={(listing) => (
+          <MyListingCard listing={listing} onAction={setAction} />
+        )}
+        header={
+          hasUnsavedWork ? (
+            <Notice
+              text={t('post.mine.unsaved')}
+              action={{ label: t('post.mine.resume'), onPress: openForm }}
+            />
+          ) : (
+            <Button
+              icon="add"
+              label={t('common.screens.post')}
+              onPress={openForm}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="home-outline"
+            title={t('post.mine.empty')}
+            hint={t('post.mine.emptyHint')}
+          />
+        }
+      />
+      {action && (
+        <ConfirmAction
+          key={action.listing.id}
+          action={action}
+          onClose={() => setAction(null)}
+        />
+      )}
+    </>
+  );
+}

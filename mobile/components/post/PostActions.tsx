@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/FormError';
+import { Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import type { PostForm } from '@/hooks/post/usePostForm';
+
+interface PostActionsProps {
+  post: PostForm;
+  isPublished: boolean;
+}
+
+const styles = StyleSheet.create({ action: { flex: 1, alignSelf: 'stretch' } });
+
+export function PostActions({
+  post,
+  isPublished,
+}: PostActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { step, saving, uploads } = post;
+  const isReview = step === 'review';
+  const publish = {
+    label: t(isPublished ? 'post.saveChanges' : 'post.publish'),
+    loading: saving === 'active',
+    disabled: uploads.isPending || saving !== undefined,
+    style: styles.action,
+    onPress: (): void => void post.save('active'),
+  };
+
+  return (
+    <>
+      <FormError
+        error={post.failure}
+        messages={{
+          unknown_photo: t('post.errors.unknown_photo'),
+          too_many_drafts: t('post.errors.too_many_drafts'),
+          listing_hidden: t('post.errors.listing_hidden'),
+        }}
+      />
+      {isReview && uploads.isPending && (
+        <Notice
+          tone="caution"
+          text={t('post.review.pending')}
+          action={{
+            label: t('post.steps.photos'),
+            onPress: () => post.goTo('photos'),
+          }}
+        />
+      )}
+      <Row>
+        {!isPublished && (
+          <Button
+            variant="secondary"
+            label={t('post.saveDraft')}
+            loading={saving === 'draft'}
+            disabled={uploads.isPreparing || saving !== undefined}
+            style={styles.action}
+            onPress={() => void post.save('draft')}
+          />
+        )}
+        {(isPublished || isReview) && (
+          <Button {...publish} variant={isReview ? 'primary' : 'secondary'} />
+        )}
+        {!isReview && (
+          <Button
+            label={t('post.next')}
+            style={styles.action}
+            onPress={() => void post.next()}
+          />
+        )}
+      </Row>
+    </>
+  );
+}

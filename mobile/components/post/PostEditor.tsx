@@ -1,0 +1,48 @@
+import type { AnyListing } from '@villa/domain/api/listings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useDraftsLoaded } from '@/hooks/post/useDraftsLoaded';
+import { useListingToEdit } from '@/hooks/post/useMyListings';
+import { PostSteps } from './PostSteps';
+
+interface PostEditorProps {
+  userId: string;
+  listing?: AnyListing;
+}
+
+export function PostEditor(props: PostEditorProps): ReactElement | null {
+  const [discards, setDiscards] = useState(0);
+  if (!useDraftsLoaded()) return null;
+  return (
+    <PostSteps
+      {...props}
+      key={discards}
+      onDiscarded={() => setDiscards(discards + 1)}
+    />
+  );
+}
+
+export function SavedListingEditor({
+  userId,
+  id,
+}: {
+  userId: string;
+  id: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const query = useListingToEdit(id);
+  if (query.data?.ownerId === userId)
+    return <PostEditor userId={userId} listing={query.data} />;
+  return (
+    <Screen>
+      <QueryState query={query}>
+        {() => (
+          <EmptyState icon="lock-closed-outline" title={t('post.notYours')} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

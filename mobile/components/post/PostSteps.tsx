@@ -1,0 +1,86 @@
+import type { AnyListing } from '@villa/domain/api/listings';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { usePostForm } from '@/hooks/post/usePostForm';
+import { DealStep } from './DealStep';
+import { HomeStep } from './HomeStep';
+import { PhotosStep } from './PhotosStep';
+import { PlaceStep } from './PlaceStep';
+import { PostActions } from './PostActions';
+import { ReviewStep } from './ReviewStep';
+import { StepTracker } from './StepTracker';
+
+interface PostStepsProps {
+  userId: string;
+  listing?: AnyListing;
+  onDiscarded: () => void;
+}
+
+/** Goes back to the page if it lies beneath, and otherwise puts it in the form's place. */
+function showSaved({ id, status }: AnyListing): void {
+  router.dismissTo(status === 'draft' ? '/my-listings' : `/listing/${id}`);
+}
+
+export function PostSteps({
+  userId,
+  listing,
+  onDiscarded,
+}: PostStepsProps): ReactElement {
+  const { t } = useTranslation();
+  const post = usePostForm({ userId, listing, onSaved: showSaved });
+  const { step, uploads } = post;
+  const [firstStep] = useState(step);
+  const [isDiscarding, setDiscarding] = useState(false);
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [step]);
+
+  return (
+    <FormProvider {...post.form}>
+      <Screen
+        scrollRef={scroll}
+        footer={
+          <PostActions
+            post={post}
+            isPublished={listing !== undefined && listing.status !== 'draft'}
+          />
+        }
+      >
+        <StepTracker current={step} onSelect={post.goTo} />
+        {post.wasRestored && step === firstStep && (
+          <Notice
+            text={t('post.restored.text')}
+            action={{
+              label: t('post.restored.discard'),
+              onPress: () => setDiscarding(true),
+            }}
+          />
+        )}
+        {step === 'deal' && <DealStep />}
+        {step === 'home' && <HomeStep />}
+        {step === 'place' && <PlaceStep />}
+        {step === 'photos' && <PhotosStep uploads={uploads} />}
+        {step === 'review' && (
+          <ReviewStep photos={uploads.photos} onEdit={post.goTo} />
+        )}
+      </Screen>
+      <ConfirmDialog
+        danger
+        visible={isDiscarding}
+        title={t('post.restored.title')}
+        message={t('post.restored.message')}
+        confirmLabel={t('post.restored.discard')}
+        onCancel={() => setDiscarding(false)}
+        onConfirm={() => {
+          post.discard();
+          onDiscarded();
+        }}
+      />
+    </FormProvider>
+  );
+}

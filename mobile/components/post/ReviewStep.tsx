@@ -1,0 +1,172 @@
+import { listingTitle, PRICES_OF } from '@villa/domain/listings';
+import { themesOf } from '@villa/domain/themes';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FormPhotoImage } from '@/components/photos/FormPhotoImage';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { radius } from '@/constants/theme';
+import { useListingWords } from '@/hooks/listings/useListingWords';
+import { useFormat } from '@/hooks/useFormat';
+import type { FormPhoto } from '@/lib/photos/types';
+import type { PostValues, Step } from '@/utils/post/form-values';
+
+interface ReviewStepProps {
+  photos: FormPhoto[];
+  onEdit: (step: Step) => void;
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 72, height: 72, borderRadius: radius.control },
+  value: { flex: 1, textAlign: 'right' },
+});
+
+function Fact({
+  label,
+  value,
+}: {
+  label: string;
+  value: string | number | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="lg">
+      <Text variant="small" color="secondary">
+        {label}
+      </Text>
+      <Text
+        variant="small"
+        bold
+        color={value ? 'text' : 'danger'}
+        style={styles.value}
+      >
+        {value || t('post.review.missing')}
+      </Text>
+    </Row>
+  );
+}
+
+export function ReviewStep({ photos, onEdit }: ReviewStepProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useListingWords();
+  const values = useFormContext<PostValues>().getValues();
+  const { dealType, moveInCost, areaM2, floor, builtYear, description } =
+    values;
+  const money = (won: number | null): string | null =>
+    won ? format.exactMoney(won) : null;
+  const section = (step: Step, content: ReactNode): ReactElement => (
+    <Card
+      title={t(`post.steps.${step}`)}
+      right={
+        <Button
+          compact
+          variant="ghost"
+          label={t('post.review.edit')}
+          onPress={() => onEdit(step)}
+        />
+      }
+    >
+      {content}
+    </Card>
+  );
+
+  return (
+    <>
+      {section(
+        'deal',
+        <>
+          <Fact
+            label={t('listings.field.dealType')}
+            value={t(`listings.dealType.${dealType}`)}
+          />
+          {PRICES_OF[dealType].map((name) => (
+            <Fact
+              key={name}
+              label={t(`listings.field.${name}`)}
+              value={money(values[name])}
+            />
+          ))}
+          {moveInCost !== null && (
+            <Fact
+              label={t('listings.field.moveInCost')}
+              value={money(moveInCost)}
+            />
+          )}
+          {values.isDirectDeal && (
+            <Row>
+              <Tag tone="info" label={t('listings.directDeal')} />
+            </Row>
+          )}
+        </>,
+      )}
+      {section(
+        'home',
+        <>
+          <Fact
+            label={t('post.title')}
+            value={listingTitle(values, format.language)}
+          />
+          <Fact
+            label={t('listings.field.areaM2')}
+            value={areaM2 && format.area(areaM2)}
+          />
+          <Fact label={t('listings.field.rooms')} value={values.rooms} />
+          <Fact
+            label={t('listings.field.floor')}
+            value={floor && words.floor(floor)}
+          />
+          {builtYear !== null && (
+            <Fact label={t('listings.field.builtYear')} value={builtYear} />
+          )}
+          <Row wrap gap="xs">
+            {values.isNewBuild && (
+              <Tag tone="info" label={t('listings.newBuild')} />
+            )}
+            {themesOf(values).map((theme) => (
+              <Tag key={theme} label={t(`listings.theme.${theme}`)} />
+            ))}
+          </Row>
+          {description !== '' && <Text variant="small">{description}</Text>}
+        </>,
+      )}
+      {section(
+        'place',
+        <>
+          <Fact label={t('listings.field.address')} value={values.address} />
+          <Fact
+            label={t('post.review.spot')}
+            value={values.lat && t('post.place.confirmed')}
+          />
+        </>,
+      )}
+      {section(
+        'photos',
+        photos.length === 0 ? (
+          <Text variant="small" bold color="danger">
+            {t('post.errors.photos')}
+          </Text>
+        ) : (
+          <Row wrap>
+            {photos.map((photo, index) => (
+              <FormPhotoImage
+                key={photo.id}
+                photo={photo}
+                label={t('listings.photo', {
+                  number: index + 1,
+                  total: photos.length,
+                })}
+                style={styles.photo}
+              />
+            ))}
+          </Row>
+        ),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { LISTING_LIMITS, type PriceField } from '@villa/domain/listings';
+import type { ReactElement } from 'react';
+import { MoneyField } from '@/components/ui/MoneyField';
+import { Pill, PillStrip } from '@/components/ui/Pill';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { usePostField } from '@/hooks/post/usePostField';
+
+interface FieldProps<Name> {
+  name: Name;
+  label: string;
+}
+
+export function AmountField({
+  name,
+  ...field
+}: FieldProps<PriceField | 'moveInCost'> & { hint?: string }): ReactElement {
+  return <MoneyField {...field} {...usePostField(name)} />;
+}
+
+export function WordsField({
+  name,
+  ...field
+}: FieldProps<'title' | 'address' | 'description'> &
+  TextFieldProps): ReactElement {
+  const { value, onChange, error } = usePostField(name);
+  return (
+    <TextField
+      {...field}
+      maxLength={LISTING_LIMITS[name]}
+      value={value ?? ''}
+      onChangeText={onChange}
+      error={error}
+    />
+  );
+}
+
+export function FlagField({
+  name,
+  label,
+}: FieldProps<'isDirectDeal' | 'isNewBuild'>): ReactElement {
+  const { value, onChange } = usePostField(name);
+  return (
+    <PillStrip wrap>
+      <Pill
+        label={label}
+        icon={value ? 'checkbox' : 'square-outline'}
+        selected={value}
+        onPress={() => onChange(!value)}
+      />
+    </PillStrip>
+  );
+}

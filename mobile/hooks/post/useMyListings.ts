@@ -1,0 +1,74 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {
+  AnyListing,
+  MyListingsResponse,
+} from '@villa/domain/api/listings';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+import { api, getJson } from '@/lib/api';
+import type { ApiFailure } from '@/lib/failure';
+import { discardDraft, draftKey } from '@/stores/listing-drafts';
+
+export interface OwnerAction {
+  kind: 'close' | 'reopen' | 'delete';
+  listing: AnyListing;
+}
+
+const MINE = ['listings', 'mine'];
+
+export function useMyListings(): PagedQuery<AnyListing> {
+  return usePagedQuery({
+    queryKey: MINE,
+    path: '/me/listings',
+    meta: { persist: true, essential: true, account: true },
+  });
+}
+
+/** Read afresh for each edit. Offline, the copy kept for My listings stands in. */
+export function useListingToEdit(id: string): UseQueryResult<AnyListing> {
+  const client = useQueryClient();
+  const keptCopy = (failure: ApiFailure): AnyListing => {
+    const kept = client
+      .getQueriesData<InfiniteData<MyListingsResponse>>({ queryKey: MINE })
+      .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+      .find((listing) => listing.id === id);
+    if (!kept || (failure.kind !== 'offline' && failure.kind !== 'timeout'))
+      throw failure;
+    return kept;
+  };
+  return useQuery({
+    queryKey: ['listing-to-edit', id],
+    queryFn: () =>
+      getJson<AnyListing>(`/listings/${encodeURIComponent(id)}`).catch(
+        keptCopy,
+      ),
+    gcTime: 0,
+    staleTime: Infinity,
+  });
+}
+
+async function act({ kind, listing }: OwnerAction): Promise<void> {
+  const path = `/listings/${listing.id}`;
+  if (kind !== 'delete')
+    return api.patch(path, { status: kind === 'close' ? 'closed' : 'active' });
+  await api.delete(path);
+  discardDraft(draftKey(listing.ownerId, listing.id));
+}
+
+export function useOwnerAction(): UseMutationResult<
+  void,
+  ApiFailure,
+  OwnerAction
+> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: act,
+    onSettled: () => client.invalidateQueries({ queryKey: ['listings'] }),
+  });
+}

@@ -1,0 +1,56 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { keptOnDevice } from '@/lib/device-storage';
+import { dropPhoto } from '@/lib/photos/photo-files';
+import type { FormPhoto } from '@/lib/photos/types';
+import type { PostValues, Step } from '@/utils/post/form-values';
+
+/** Work that the server has not got yet. A change to this shape needs a new `version` and a `migrate`. */
+export interface LocalDraft {
+  values: PostValues;
+  photos: FormPhoto[];
+  step: Step;
+  /** Makes one listing of a post that is sent again, even after a restart. */
+  idempotencyKey: string;
+}
+
+interface Drafts {
+  byKey: Record<string, LocalDraft | undefined>;
+}
+
+export const useListingDrafts = create<Drafts>()(
+  persist(() => ({ byKey: {} }), {
+    ...keptOnDevice<Drafts>('listing-drafts'),
+    version: 1,
+  }),
+);
+
+/** Each account has its own drafts: one for a new listing, and one for each that it is editing. */
+export function draftKey(userId: string, listingId: string = 'new'): string {
+  return `${userId}/${listingId}`;
+}
+
+export function keepDraft(key: string, draft: LocalDraft): void {
+  useListingDrafts.setState(({ byKey }) => ({
+    byKey: { ...byKey, [key]: draft },
+  }));
+}
+
+/** Leaves the draft's photo files alone. */
+export function forgetDraft(key: string): void {
+  useListingDrafts.setState(({ byKey: { [key]: _forgotten, ...byKey } }) => ({
+    byKey,
+  }));
+}
+
+export function discardDraft(key: string): void {
+  const photos = useListingDrafts.getState().byKey[key]?.photos ?? [];
+  forgetDraft(key);
+  for (const { id, isOnDevice } of photos) if (isOnDevice) void dropPhoto(id);
+}
+
+export function discardDraftsOf(userId: string): void {
+  Object.keys(useListingDrafts.getState().byKey)
+    .filter((key) => key.startsWith(draftKey(userId, '')))
+    .forEach(discardDraft);
+}
