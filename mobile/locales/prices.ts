@@ -1,5 +1,2 @@
-import type { Translation } from './translation';
-
-export const en = {};
-
-export const ko: Translation<typeof en> = {};
+export { en } from './prices.en';
+export { ko } from './prices.ko';

@@ -36,3 +36,16 @@ export function distinctName(
     ? `${ownName(province, language)} ${name}`
     : `${name}, ${ownName(province, language)}`;
 }
+
+/** Its name among the parts of `withinCode`: 수원시 장안구 in 경기, but 장안구 in 수원시. */
+export function nameWithin(
+  code: string,
+  withinCode: string,
+  language: Language,
+): string {
+  const name = ownName(code, language);
+  const parentCode = findRegion(code)?.parentCode;
+  if (!parentCode || parentCode === withinCode) return name;
+  const parent = ownName(parentCode, language);
+  return language === 'ko' ? `${parent} ${name}` : `${name}, ${parent}`;
+}

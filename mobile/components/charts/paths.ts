@@ -88,3 +88,21 @@ export function loneHeights(heights: Heights): Heights {
     heights[index - 1] == null && heights[index + 1] == null ? y : null,
   );
 }
+
+/** A full-height stripe behind each run of marked months. */
+export function stripesPath(plot: Plot, marked: readonly boolean[]): string {
+  const edge = (index: number): number =>
+    round(plot.left + index * slotWidth(plot));
+  const bottom = plot.top + plot.height;
+  return marked
+    .map((isMarked, index) => {
+      if (!isMarked) return '';
+      const start = marked[index - 1]
+        ? ''
+        : `M${edge(index)},${bottom}V${plot.top}`;
+      return (
+        start + (marked[index + 1] ? '' : `H${edge(index + 1)}V${bottom}Z`)
+      );
+    })
+    .join('');
+}

@@ -1,0 +1,81 @@
+import type { Prices } from '@villa/domain/api/prices';
+import type { Month } from '@villa/domain/months';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row } from '@/components/ui/Layout';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { UnitSwitch } from '@/components/ui/UnitSwitch';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { medianText } from '@/utils/prices/figures';
+import { HeadlineFacts } from './HeadlineFacts';
+import { HeadlineNotes } from './HeadlineNotes';
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  caption: { columnGap: space.sm },
+});
+
+const UNIT_SWITCH = (
+  <View>
+    <UnitSwitch />
+  </View>
+);
+
+/** The latest month's figure, with all that is needed to judge it. */
+export function Headline({
+  prices,
+  month,
+  onPickRegion,
+}: {
+  prices: Prices;
+  month: Month;
+  onPickRegion: (code: string) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { latest, lastKnown } = prices;
+  return (
+    <Column gap="sm" testID="headline">
+      <Row style={styles.top}>
+        <Column fill gap="none">
+          <Row wrap gap="none" style={styles.caption}>
+            <Text variant="small" color="secondary">
+              {latest
+                ? t('prices.headline.caption', {
+                    month: format.month(month),
+                    count: latest.sampleCount,
+                  })
+                : format.month(month)}
+            </Text>
+            {latest?.provisional && (
+              <Tag tone="caution" label={t('prices.provisional')} />
+            )}
+          </Row>
+          {latest ? (
+            <Text variant="display">
+              {medianText(latest, format)}
+              <Text color="secondary">/{format.unitSymbol}</Text>
+            </Text>
+          ) : (
+            <Text variant="title">{t('prices.noData')}</Text>
+          )}
+        </Column>
+        {UNIT_SWITCH}
+      </Row>
+      {!latest && lastKnown?.medianPerM2 != null && (
+        <Text variant="small">
+          {t('prices.headline.lastKnown', {
+            price: format.unitPrice(lastKnown.medianPerM2),
+            month: format.month(lastKnown.month),
+            count: lastKnown.sampleCount,
+          })}
+        </Text>
+      )}
+      <HeadlineNotes prices={prices} onPickRegion={onPickRegion} />
+      <HeadlineFacts prices={prices} />
+    </Column>
+  );
+}

@@ -1,0 +1,102 @@
+import type { PriceChange, Prices } from '@villa/domain/api/prices';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChangeLabel } from '@/components/ui/ChangeLabel';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { isThin, middleHalfText, roughly } from '@/utils/prices/figures';
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  fact: { minWidth: '46%', maxWidth: '100%' },
+  half: { width: '46%' },
+  change: { columnGap: space.xs },
+});
+
+function Fact({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <Text variant="small" bold>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+function ChangeFact({
+  label,
+  change,
+}: {
+  label: string;
+  change: PriceChange | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.half}>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <Row wrap gap="none" style={styles.change}>
+        <ChangeLabel percent={change?.percent} />
+        {!change?.beyondNoise && (
+          <Text variant="caption" color="secondary">
+            {t(change ? 'prices.headline.noise' : 'prices.headline.noChange')}
+          </Text>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+export function HeadlineFacts({ prices }: { prices: Prices }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { latest, recent, usualAreaM2 } = prices;
+  // A thin month says little about spread or worth, so these come from the pooled months.
+  const pooled = !latest || isThin(latest) ? recent : null;
+  const basis = pooled ?? latest;
+  const over = (label: string): string =>
+    pooled
+      ? t('prices.headline.pooledLabel', { label, months: pooled.months })
+      : label;
+  return (
+    <>
+      {latest && (
+        <Row style={styles.pair}>
+          <ChangeFact
+            label={t('prices.headline.onMonth')}
+            change={prices.change}
+          />
+          <ChangeFact
+            label={t('prices.headline.onYear')}
+            change={prices.yearChange}
+          />
+        </Row>
+      )}
+      {basis?.medianPerM2 != null && (
+        <Row wrap style={styles.pair}>
+          <Fact label={over(t('prices.headline.middleHalf'))}>
+            {middleHalfText(basis, format)}
+          </Fact>
+          {usualAreaM2 !== null && (
+            <Fact label={over(t('prices.headline.usualHome'))}>
+              {`${format.area(usualAreaM2)} ≈ ${format.money(roughly(basis.medianPerM2 * usualAreaM2))}`}
+            </Fact>
+          )}
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Prices } from '@villa/domain/api/prices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import { useFormat } from '@/hooks/useFormat';
+import { isThin } from '@/utils/prices/figures';
+import { widerRegionAction } from './wider-region';
+
+interface HeadlineNotesProps {
+  prices: Prices;
+  onPickRegion: (code: string) => void;
+}
+
+/** Says when the figure rests on little, and offers a firmer one. */
+export function HeadlineNotes({
+  prices: { regionCode, latest, recent, districts },
+  onPickRegion,
+}: HeadlineNotesProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isWeak = !latest || isThin(latest);
+  return (
+    <>
+      {isWeak && recent && (
+        <Notice
+          icon="layers-outline"
+          title={t('prices.headline.pooled', {
+            months: recent.months,
+            price: format.unitPrice(recent.medianPerM2),
+          })}
+          text={t('prices.headline.pooledWhy', { count: recent.sampleCount })}
+        />
+      )}
+      {isWeak && !recent && (
+        <Notice
+          text={t('prices.headline.tooFew')}
+          action={widerRegionAction(regionCode, onPickRegion, t, format)}
+        />
+      )}
+      {districts?.underHalf && (
+        <Notice
+          tone="caution"
+          text={t('prices.headline.fewDistricts', { ...districts })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { findRegion } from '@villa/domain/regions';
+import { type ReactElement, type ReactNode, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PinButton } from '@/components/regions/PinButton';
+import { QuickRegionPills } from '@/components/regions/QuickRegionPills';
+import { GradientHeader } from '@/components/ui/GradientHeader';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Pill, PillStrip } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
+import { useQuickRegions } from '@/hooks/regions/useQuickRegions';
+import { useFormat } from '@/hooks/useFormat';
+import { ownName, parentsLabel } from '@/utils/region-names';
+
+export type PickerMode = 'browse' | 'type';
+
+interface RegionHeaderProps {
+  regionCode: string;
+  onOpenPicker: (mode: PickerMode) => void;
+  onPick: (code: string) => void;
+  share: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  header: { marginTop: -space.xs, marginBottom: -space.sm },
+  shrink: { flexShrink: 1 },
+});
+
+const Shortcuts = memo(function Shortcuts({
+  regionCode,
+  onOpenPicker,
+  onPick,
+}: Omit<RegionHeaderProps, 'share'>): ReactElement {
+  const { t } = useTranslation();
+  const regions = useQuickRegions();
+  const isAlone = regions.every(({ code }) => code === regionCode);
+  return (
+    <PillStrip bleed>
+      <Pill
+        icon="search"
+        label={t(isAlone ? 'prices.searchLong' : 'prices.search')}
+        onPress={() => onOpenPicker('type')}
+      />
+      <QuickRegionPills
+        regions={regions}
+        current={regionCode}
+        onPick={onPick}
+      />
+    </PillStrip>
+  );
+});
+
+export function RegionHeader({
+  share,
+  ...props
+}: RegionHeaderProps): ReactElement {
+  const { regionCode, onOpenPicker } = props;
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const isKnown = findRegion(regionCode) !== undefined;
+  const name = isKnown ? ownName(regionCode, language) : t('regions.title');
+  return (
+    <GradientHeader>
+      <Column gap="xs" style={styles.header}>
+        <Row spread>
+          <Touchable
+            testID="region-title"
+            accessibilityHint={t('regions.title')}
+            onPress={() => onOpenPicker('browse')}
+            style={styles.shrink}
+          >
+            <Text variant="caption" color="onDark">
+              {parentsLabel(regionCode, language) || t('prices.tagline')}
+            </Text>
+            <Row gap="xs">
+              <Text
+                variant={name.length > 11 ? 'title' : 'figure'}
+                color="onDark"
+                style={styles.shrink}
+              >
+                {name}
+              </Text>
+              <Icon name="chevron-down" color="onDark" />
+            </Row>
+          </Touchable>
+          {isKnown && (
+            <Row>
+              <PinButton code={regionCode} variant="floating" />
+              <View>{share}</View>
+            </Row>
+          )}
+        </Row>
+        <Shortcuts {...props} />
+      </Column>
+    </GradientHeader>
+  );
+}

@@ -1,0 +1,41 @@
+import { successorsOf } from '@villa/domain/regions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RegionGrid } from '@/components/regions/RegionGrid';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+interface UnknownRegionProps {
+  regionCode: string;
+  onPick: (code: string) => void;
+  onSearch: () => void;
+}
+
+/** For a link to a region that was divided, or that never existed. */
+export function UnknownRegion({
+  regionCode,
+  onPick,
+  onSearch,
+}: UnknownRegionProps): ReactElement {
+  const { t } = useTranslation();
+  const successors = successorsOf(regionCode);
+  if (successors.length === 0) {
+    return (
+      <EmptyState
+        icon="help-circle-outline"
+        title={t('prices.unknown.title')}
+        hint={t('prices.unknown.hint')}
+        action={{ label: t('regions.search'), onPress: onSearch }}
+      />
+    );
+  }
+  return (
+    <>
+      <EmptyState
+        icon="git-branch-outline"
+        title={t('prices.divided.title')}
+        hint={t('prices.divided.hint')}
+      />
+      <RegionGrid codes={successors} onPress={onPick} />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { type ReactElement, memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RegionPicker } from '@/components/regions/RegionPicker';
+import { Column } from '@/components/ui/Layout';
+import { Pill, PillStrip } from '@/components/ui/Pill';
+import { Segmented } from '@/components/ui/Segmented';
+import type { ChangeView } from '@/hooks/prices/usePriceView';
+import { useFormat } from '@/hooks/useFormat';
+import { OTHER_CATEGORIES, type PriceView, RANGES } from '@/utils/prices/view';
+import { ownName } from '@/utils/region-names';
+
+interface ChartOptionsProps extends Pick<PriceView, 'range' | 'overlay'> {
+  onChange: ChangeView;
+}
+
+export const ChartOptions = memo(function ChartOptions({
+  range,
+  overlay,
+  onChange,
+}: ChartOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const [isPicking, setIsPicking] = useState(false);
+  const showsCategories = overlay === OTHER_CATEGORIES;
+  const otherRegion = showsCategories ? null : overlay;
+  return (
+    <Column gap="xs">
+      <Segmented
+        label={t('prices.range.label')}
+        options={RANGES.map((value) => ({
+          value,
+          label: t(`prices.range.${value}`),
+        }))}
+        value={range}
+        onChange={(next) => onChange({ range: next })}
+      />
+      <PillStrip wrap>
+        <Pill
+          icon={showsCategories ? 'close' : 'add'}
+          label={t('prices.overlay.categories')}
+          selected={showsCategories}
+          onPress={() =>
+            onChange({ overlay: showsCategories ? null : OTHER_CATEGORIES })
+          }
+        />
+        {otherRegion === null ? (
+          <Pill
+            icon="add"
+            label={t('prices.overlay.region')}
+            onPress={() => setIsPicking(true)}
+          />
+        ) : (
+          <Pill
+            selected
+            icon="close"
+            label={ownName(otherRegion, language)}
+            onPress={() => onChange({ overlay: null })}
+          />
+        )}
+      </PillStrip>
+      <RegionPicker
+        startTyping
+        visible={isPicking}
+        title={t('prices.overlay.pick')}
+        onClose={() => setIsPicking(false)}
+        onPick={(code) => onChange({ overlay: code })}
+      />
+    </Column>
+  );
+});

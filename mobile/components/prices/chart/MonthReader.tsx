@@ -1,0 +1,64 @@
+import type { Month } from '@villa/domain/months';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MONTH_AXIS_HEIGHT } from '@/components/charts/ChartAxes';
+import { ChartCursor } from '@/components/charts/ChartCursor';
+import { ChartScrubber } from '@/components/charts/ChartScrubber';
+import { useFormat } from '@/hooks/useFormat';
+import { PLOTS_HEIGHT, type PriceChartModel } from '@/utils/prices/chart-model';
+import { isThin } from '@/utils/prices/figures';
+import { spokenPoint } from './describe-point';
+import { ComparedFigures, Readout } from './Readout';
+
+interface MonthReaderProps {
+  model: PriceChartModel;
+  onOpenDeals: (month: Month) => void;
+  /** The still layers. Passed in, they are not drawn again when the cursor moves. */
+  children: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  chart: { height: PLOTS_HEIGHT + MONTH_AXIS_HEIGHT },
+});
+
+export function MonthReader({
+  model: { series, lines, wholePlot },
+  onOpenDeals,
+  children,
+}: MonthReaderProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [month, setMonth] = useState<Month>();
+  const point =
+    series.find((each) => each.month === month) ??
+    series.findLast(({ sampleCount }) => sampleCount > 0) ??
+    series.at(-1);
+  if (!point) return null;
+
+  const index = series.indexOf(point);
+  const openDeals = (): void => onOpenDeals(point.month);
+  const dots = lines.map(({ heights, points, color }) => ({
+    y: heights[index] ?? null,
+    color,
+    hollow: isThin(points[index] ?? point),
+  }));
+  return (
+    <>
+      <Readout point={point} onOpenDeals={openDeals} />
+      <View testID="price-chart" style={styles.chart}>
+        {children}
+        <ChartCursor plot={wholePlot} index={index} dots={dots} />
+        <ChartScrubber
+          plot={wholePlot}
+          index={index}
+          onChange={(next) => setMonth(series[next]?.month)}
+          onActivate={openDeals}
+          label={t('prices.chart.title')}
+          valueText={spokenPoint(point, t, format)}
+        />
+      </View>
+      {lines.length > 1 && <ComparedFigures lines={lines} index={index} />}
+    </>
+  );
+}

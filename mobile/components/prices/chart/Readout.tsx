@@ -1,0 +1,85 @@
+import type { PricePoint } from '@villa/domain/api/prices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChartLegend } from '@/components/charts/ChartLegend';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { makeStyles } from '@/hooks/useTheme';
+import type { PriceLine } from '@/utils/prices/chart-model';
+import { medianText, middleHalfText } from '@/utils/prices/figures';
+import { caveatsOf } from './describe-point';
+
+interface ReadoutProps {
+  point: PricePoint;
+  onOpenDeals: () => void;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  readout: {
+    paddingVertical: 6,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.muted,
+  },
+  words: { flex: 1 },
+}));
+
+/** The month under the cursor, and the way to its deals. Its height never changes during a drag. */
+export function Readout({ point, onOpenDeals }: ReadoutProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const caveats = caveatsOf(point, t);
+  return (
+    <Touchable testID="readout" onPress={onOpenDeals} style={styles.readout}>
+      <Row gap="xs">
+        <Column gap="none" style={styles.words}>
+          <Text variant="small" bold numberOfLines={1}>
+            {format.month(point.month)}
+            {point.medianPerM2 !== null && ` · ${medianText(point, format)}`}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {caveats.length > 0
+              ? caveats.join(' · ')
+              : `${t('prices.chart.middleHalf')} ${middleHalfText(point, format)}`}
+          </Text>
+        </Column>
+        <Text variant="small" bold color="brandText">
+          {point.loaded && t('prices.deals', { count: point.sampleCount })}
+        </Text>
+        <Icon name="chevron-forward" size={16} />
+      </Row>
+    </Touchable>
+  );
+}
+
+/** Names each compared line, with its figure for the month under the cursor. */
+export function ComparedFigures({
+  lines,
+  index,
+}: {
+  lines: readonly PriceLine[];
+  index: number;
+}): ReactElement {
+  const format = useFormat();
+  return (
+    <View testID="compared">
+      {lines.map(({ label, color, points }, place) => (
+        <Row key={place} spread>
+          <Column fill>
+            <ChartLegend items={[{ label, color, mark: 'line' }]} />
+          </Column>
+          <Text variant="small" bold>
+            {medianText(points[index], format)}
+          </Text>
+        </Row>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ValueBand } from '@villa/domain/valuation';
+import type { ReactElement } from 'react';
+import { type DimensionValue, View } from 'react-native';
+import { makeStyles } from '@/hooks/useTheme';
+
+const TRACK = 10;
+const PIN = 20;
+
+const useStyles = makeStyles(({ colors }) => ({
+  track: {
+    height: TRACK,
+    marginVertical: (PIN - TRACK) / 2,
+    borderRadius: TRACK,
+    backgroundColor: colors.border,
+  },
+  band: {
+    position: 'absolute',
+    height: TRACK,
+    borderRadius: TRACK,
+    backgroundColor: colors.brand,
+  },
+  middle: {
+    position: 'absolute',
+    width: 2,
+    height: TRACK,
+    marginLeft: -1,
+    backgroundColor: colors.card,
+  },
+  pin: {
+    position: 'absolute',
+    top: (TRACK - PIN) / 2,
+    width: PIN,
+    height: PIN,
+    marginLeft: -PIN / 2,
+    borderRadius: PIN,
+    borderWidth: 3,
+    borderColor: colors.card,
+    backgroundColor: colors.accent,
+    boxShadow: `0 0 0 1px ${colors.inputBorder}`,
+  },
+}));
+
+/** Where a price lies on a track whose middle half is the band. A far price stops at the end. */
+export function gaugeShare(
+  { lowKRW, highKRW }: ValueBand,
+  won: number,
+): number {
+  const bandWidths =
+    (won - (lowKRW + highKRW) / 2) / Math.max(1, highKRW - lowKRW);
+  return Math.max(0.03, Math.min(0.97, 0.5 + bandWidths / 2));
+}
+
+export function BandGauge({
+  band,
+  price,
+}: {
+  band: ValueBand;
+  price: number;
+}): ReactElement {
+  const styles = useStyles();
+  const at = (won: number): DimensionValue => `${gaugeShare(band, won) * 100}%`;
+  return (
+    <View aria-hidden style={styles.track}>
+      <View style={[styles.band, { left: '25%', width: '50%' }]} />
+      <View style={[styles.middle, { left: at(band.midKRW) }]} />
+      <View style={[styles.pin, { left: at(price) }]} />
+    </View>
+  );
+}

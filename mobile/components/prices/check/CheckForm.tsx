@@ -1,0 +1,82 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import type { DealType } from '@villa/domain/deals';
+import { LISTING_LIMITS } from '@villa/domain/listings';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AreaField } from '@/components/ui/AreaField';
+import { Button } from '@/components/ui/Button';
+import { MoneyField } from '@/components/ui/MoneyField';
+import { NumberField } from '@/components/ui/NumberField';
+import { useFormat } from '@/hooks/useFormat';
+import { type AskedHome, askedHomeSchema } from '@/utils/prices/links';
+
+interface CheckFormProps {
+  dealType: DealType;
+  /** What a link asked, to start from. */
+  initial: AskedHome | null;
+  onSubmit: (home: AskedHome) => void;
+}
+
+export function CheckForm({
+  dealType,
+  initial,
+  onSubmit,
+}: CheckFormProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control, handleSubmit } = useForm<AskedHome>({
+    resolver: joiResolver(askedHomeSchema),
+    defaultValues: initial ?? {},
+  });
+  const submit = (): void => void handleSubmit(onSubmit)();
+  const fields = [
+    {
+      name: 'areaM2',
+      Field: AreaField,
+      label: t('prices.check.area'),
+      rule: t('prices.check.areaRule', {
+        min: format.area(LISTING_LIMITS.minAreaM2),
+        max: format.area(LISTING_LIMITS.maxAreaM2),
+      }),
+    },
+    {
+      name: 'price',
+      Field: MoneyField,
+      label: t(`prices.check.amount.${dealType}`),
+      rule: t('prices.check.priceRule', {
+        max: format.money(LISTING_LIMITS.maxPrice),
+      }),
+    },
+    {
+      name: 'builtYear',
+      Field: NumberField,
+      label: t('prices.check.builtYear'),
+      rule: t('prices.check.builtYearRule'),
+    },
+  ] as const;
+
+  return (
+    <>
+      {fields.map(({ name, Field, label, rule }) => (
+        <Controller
+          key={name}
+          name={name}
+          control={control}
+          render={({ field: { value, onChange, onBlur, ref }, fieldState }) => (
+            <Field
+              ref={ref}
+              label={label}
+              value={value}
+              onChange={onChange}
+              onBlur={onBlur}
+              onSubmitEditing={submit}
+              error={fieldState.invalid ? rule : undefined}
+            />
+          )}
+        />
+      ))}
+      <Button label={t('prices.check.submit')} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import {
+  DEAL_SORTS,
+  type DealSort,
+  type ListedDeal,
+} from '@villa/domain/api/prices';
+import { regionLabel } from '@villa/domain/regions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { PillRow } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useMonthDeals, useMonthPoint } from '@/hooks/prices/queries';
+import { useFormat } from '@/hooks/useFormat';
+import type { DealsView } from '@/utils/prices/links';
+import { openBuilding } from '@/utils/prices/routes';
+import { caveatsOf } from '../chart/describe-point';
+import { addressText, buildingName, dayText } from './deal-words';
+import { DealRow } from './DealRow';
+import { MonthStepper } from './MonthStepper';
+
+interface MonthDealsProps {
+  view: DealsView;
+  onChange: (change: Partial<DealsView>) => void;
+}
+
+const ARROWS = { asc: 'arrow-up', desc: 'arrow-down' } as const;
+
+export function MonthDeals({ view, onChange }: MonthDealsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { regionCode, category, month, sort, order } = view;
+  const query = useMonthDeals(view);
+  const point = useMonthPoint(view).data?.series.find(
+    (each) => each.month === month,
+  );
+  const leftOutCount = query.data?.pages[0]?.leftOutCount ?? 0;
+  const emptiness = point?.loaded === false ? 'notLoaded' : 'none';
+
+  const sortBy = (next: DealSort): void =>
+    onChange({
+      sort: next,
+      order: next === sort && order === 'desc' ? 'asc' : 'desc',
+    });
+  const renderDeal = (deal: ListedDeal): ReactElement => (
+    <DealRow
+      deal={deal}
+      title={buildingName(deal.building, t)}
+      subtitle={`${addressText(deal, format)} · ${t('prices.deal.day', { day: dayText(deal, format) })}`}
+      onPress={
+        deal.lot ? () => openBuilding(deal.regionCode, deal.lot) : undefined
+      }
+    />
+  );
+
+  const header = (
+    <>
+      <Card>
+        <MonthStepper
+          month={month}
+          caption={`${regionLabel(regionCode, format.language)} · ${t(`prices.category.${category}`)}`}
+          onChange={(next) => onChange({ month: next })}
+        />
+        {point?.medianPerM2 != null && (
+          <Text variant="small" bold center color="brandText">
+            {[
+              t('prices.month.summary', {
+                price: format.unitPrice(point.medianPerM2),
+                count: point.sampleCount,
+              }),
+              ...caveatsOf(point, t),
+            ].join(' · ')}
+          </Text>
+        )}
+        {leftOutCount > 0 && (
+          <Text variant="caption" color="secondary" center>
+            {t('prices.month.leftOut', { count: leftOutCount })}
+          </Text>
+        )}
+      </Card>
+      <PillRow
+        bleed
+        label={t('prices.sort.label', { order: t(`prices.sort.${order}`) })}
+        options={DEAL_SORTS.map((value) => ({
+          value,
+          label: t(`prices.sort.${value}`),
+          icon: value === sort ? ARROWS[order] : undefined,
+        }))}
+        value={sort}
+        onChange={sortBy}
+      />
+    </>
+  );
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      gap={space.sm}
+      keyOf={(deal) => deal.id}
+      renderItem={renderDeal}
+      empty={
+        <EmptyState
+          icon="calendar-clear-outline"
+          title={t('prices.noData')}
+          hint={t(`prices.month.${emptiness}`)}
+        />
+      }
+    />
+  );
+}

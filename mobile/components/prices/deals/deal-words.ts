@@ -1,0 +1,41 @@
+import type { ListedDeal } from '@villa/domain/api/prices';
+import type { TFunction } from 'i18next';
+import type { Format } from '@/utils/format';
+import { span } from '@/utils/prices/figures';
+import { ownName } from '@/utils/region-names';
+
+/** `5`, or `11–20` where an old record gives only the third of the month. */
+export function dayText({ day, lastDay }: ListedDeal, format: Format): string {
+  return lastDay === null ? `${day}` : span(`${day}`, `${lastDay}`, format);
+}
+
+export function addressText(
+  { regionCode, lot }: Pick<ListedDeal, 'regionCode' | 'lot'>,
+  { language }: Format,
+): string {
+  return `${ownName(regionCode, language)} ${lot}`.trim();
+}
+
+/** The records put the lot number, often in brackets, where a building has no name. */
+export function buildingName(building: string, t: TFunction): string {
+  return /^\(?산?[\d\s-]*\)?$/.test(building)
+    ? t('prices.deal.unnamed')
+    : building;
+}
+
+export function homeDetails(
+  { areaM2, floor, builtYear }: ListedDeal,
+  t: TFunction,
+  format: Format,
+): string {
+  return [
+    format.area(areaM2),
+    floor !== null &&
+      t(floor < 0 ? 'prices.deal.floorBelow' : 'prices.deal.floor', {
+        floor: Math.abs(floor),
+      }),
+    builtYear !== null && t('prices.deal.built', { year: builtYear }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

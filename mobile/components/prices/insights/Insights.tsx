@@ -1,0 +1,49 @@
+import type { Prices } from '@villa/domain/api/prices';
+import { type ReactElement, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { openPriceCheck } from '@/utils/prices/routes';
+import { SourceNote } from '../SourceNote';
+import { BreakdownCard } from './BreakdownCard';
+import { JeonseRatioCard } from './JeonseRatioCard';
+import { PeriodStats } from './PeriodStats';
+import { RankingCard } from './RankingCard';
+
+interface InsightsProps {
+  prices: Prices;
+  onPickRegion: (code: string) => void;
+}
+
+/** All that lies below the chart. */
+export const Insights = memo(function Insights({
+  prices,
+  onPickRegion,
+}: InsightsProps): ReactElement {
+  const { t } = useTranslation();
+  const { regionCode, category } = prices;
+  const kind = category === 'old_jeonse' ? 'deposit' : 'price';
+  return (
+    <>
+      <PeriodStats prices={prices} />
+      <Card
+        title={t(`prices.check.invite.${kind}`)}
+        subtitle={t('prices.check.invite.hint')}
+      >
+        <Button
+          icon="calculator-outline"
+          label={t('prices.check.title')}
+          onPress={() => openPriceCheck(prices)}
+        />
+      </Card>
+      <JeonseRatioCard regionCode={regionCode} onPickRegion={onPickRegion} />
+      <BreakdownCard regionCode={regionCode} category={category} />
+      <RankingCard
+        regionCode={regionCode}
+        category={category}
+        onPickRegion={onPickRegion}
+      />
+      <SourceNote />
+    </>
+  );
+});

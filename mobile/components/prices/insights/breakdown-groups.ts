@@ -1,0 +1,82 @@
+import type {
+  AgeBand,
+  Breakdown,
+  BreakdownRow,
+  PriceFigure,
+} from '@villa/domain/api/prices';
+import type { AreaBand } from '@villa/domain/bands';
+import type { TFunction } from 'i18next';
+import type { Format } from '@/utils/format';
+import { isThin } from '@/utils/prices/figures';
+
+export type GroupKey = 'area' | 'age' | 'floor' | 'lease';
+
+export interface BreakdownGroup {
+  key: GroupKey;
+  rows: { label: string; figure: PriceFigure }[];
+  /** What the rows come to, in a sentence. */
+  finding?: string;
+}
+
+function areaLabel(band: AreaBand, t: TFunction, format: Format): string {
+  const [from = 0, to = 0] = band.split('-').map(Number);
+  const edges = { from: format.area(from), to: format.area(to) };
+  if (from === 0) return t('prices.breakdown.areaUpTo', edges);
+  if (to === 0) return t('prices.breakdown.areaOver', edges);
+  return t('prices.breakdown.areaBetween', {
+    ...edges,
+    from: parseFloat(edges.from),
+  });
+}
+
+function ageLabel(band: AgeBand, t: TFunction): string {
+  const [from, to] = band.split('-');
+  return to
+    ? t('prices.breakdown.ageBetween', { from, to })
+    : t('prices.breakdown.ageFrom', { from });
+}
+
+/** How the second of two rows compares with the first. Thin rows prove nothing. */
+function gapOf(
+  group: 'floor' | 'lease',
+  [base, other]: BreakdownRow<string>[],
+  t: TFunction,
+  format: Format,
+): string | undefined {
+  if (!base?.medianPerM2 || !other?.medianPerM2) return undefined;
+  const percent = Math.round((other.medianPerM2 / base.medianPerM2 - 1) * 100);
+  if (isThin(base) || isThin(other) || percent === 0) return undefined;
+  return t(`prices.breakdown.${group}${percent < 0 ? 'Lower' : 'Higher'}`, {
+    percent: format.percent(Math.abs(percent), 0),
+  });
+}
+
+/** The ways to split a figure that have any deals. */
+export function breakdownGroups(
+  { byArea, byAge, byFloor, byLease }: Breakdown,
+  t: TFunction,
+  format: Format,
+): BreakdownGroup[] {
+  const labelled = <Key extends string>(
+    rows: BreakdownRow<Key>[],
+    labelOf: (key: Key) => string,
+  ): BreakdownGroup['rows'] =>
+    rows.map((figure) => ({ figure, label: labelOf(figure.key) }));
+  const groups: BreakdownGroup[] = [
+    { key: 'area', rows: labelled(byArea, (key) => areaLabel(key, t, format)) },
+    { key: 'age', rows: labelled(byAge, (key) => ageLabel(key, t)) },
+    {
+      key: 'floor',
+      rows: labelled(byFloor, (key) => t(`prices.breakdown.${key}`)),
+      finding: gapOf('floor', byFloor, t, format),
+    },
+    {
+      key: 'lease',
+      rows: labelled(byLease, (key) => t(`prices.breakdown.${key}`)),
+      finding: [gapOf('lease', byLease, t, format), t('prices.breakdown.cap')]
+        .filter(Boolean)
+        .join(' '),
+    },
+  ];
+  return groups.filter(({ rows }) => rows.length > 0);
+}

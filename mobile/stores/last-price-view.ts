@@ -1,0 +1,19 @@
+import { useSyncExternalStore } from 'react';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { keptOnDevice } from '@/lib/device-storage';
+import type { PriceView } from '@/utils/prices/view';
+
+interface LastPriceView {
+  /** Null until the user has looked something up. */
+  view: PriceView | null;
+}
+
+export const lastPriceView = create<LastPriceView>()(
+  persist((): LastPriceView => ({ view: null }), keptOnDevice('price-view')),
+);
+
+export function useIsPriceViewRestored(): boolean {
+  const { onFinishHydration, hasHydrated } = lastPriceView.persist;
+  return useSyncExternalStore(onFinishHydration, hasHydrated);
+}

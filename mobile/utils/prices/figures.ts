@@ -1,0 +1,72 @@
+import {
+  JEONSE_CAUTION_RATIO,
+  type MonthWindow,
+  type PriceFigure,
+  type PricePoint,
+  THIN_SAMPLE,
+} from '@villa/domain/api/prices';
+import type { Format } from '@/utils/format';
+
+export const NO_FIGURE = '–';
+
+export function isThin({ sampleCount }: PriceFigure): boolean {
+  return sampleCount < THIN_SAMPLE;
+}
+
+/** Judged on the figure as shown, so that "80.0%" never appears without its caution. */
+export function needsCaution(ratio: number): boolean {
+  return Number(ratio.toFixed(3)) >= JEONSE_CAUTION_RATIO;
+}
+
+/** An estimate keeps three digits: more would claim a precision it lacks. */
+export function roughly(won: number): number {
+  return Number(won.toPrecision(3));
+}
+
+export function span(from: string, to: string, { language }: Format): string {
+  return `${from}${language === 'ko' ? '~' : '–'}${to}`;
+}
+
+export function medianText(
+  figure: PriceFigure | undefined,
+  format: Format,
+): string {
+  const median = figure?.medianPerM2;
+  return median == null ? NO_FIGURE : format.unitAmount(median);
+}
+
+/** One deal has no spread. */
+export function middleHalfText(
+  { p25PerM2, p75PerM2, sampleCount }: PriceFigure,
+  format: Format,
+): string {
+  return p25PerM2 === null || p75PerM2 === null || sampleCount < 2
+    ? NO_FIGURE
+    : span(format.unitAmount(p25PerM2), format.unitAmount(p75PerM2), format);
+}
+
+export interface PeriodSummary {
+  dealCount: number;
+  monthsWithDeals: number;
+  /** Among months that are neither thin nor provisional, where one odd sale cannot set a record. */
+  highest: PricePoint | undefined;
+  lowest: PricePoint | undefined;
+}
+
+export function summarisePeriod(series: readonly PricePoint[]): PeriodSummary {
+  const firm = series
+    .filter((point) => !isThin(point) && !point.provisional)
+    .sort((one, other) => (one.medianPerM2 ?? 0) - (other.medianPerM2 ?? 0));
+  return {
+    dealCount: series.reduce((sum, { sampleCount }) => sum + sampleCount, 0),
+    monthsWithDeals: series.filter(({ sampleCount }) => sampleCount > 0).length,
+    highest: firm.at(-1),
+    lowest: firm[0],
+  };
+}
+
+export function windowText({ from, to }: MonthWindow, format: Format): string {
+  return from === to
+    ? format.month(to)
+    : span(format.shortMonth(from), format.shortMonth(to), format);
+}

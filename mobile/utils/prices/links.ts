@@ -1,0 +1,69 @@
+import {
+  type BuildingQuery,
+  type CategoryQuery,
+  DEAL_SORTS,
+  type DealSort,
+  type PriceCheckQuery,
+  type SortOrder,
+} from '@villa/domain/api/prices';
+import { CATEGORIES } from '@villa/domain/categories';
+import { MONTH_PATTERN, type Month } from '@villa/domain/months';
+import { findRegion } from '@villa/domain/regions';
+import { priceCheckKeys } from '@villa/domain/schemas/prices';
+import Joi from 'joi';
+import {
+  type LinkParams,
+  linkChoice,
+  linkRegion,
+  linkText,
+  offeredCategory,
+} from './view';
+
+export interface DealsView extends CategoryQuery {
+  month: Month;
+  sort: DealSort;
+  order: SortOrder;
+}
+
+export type AskedHome = Omit<PriceCheckQuery, keyof CategoryQuery>;
+
+export const askedHomeSchema = Joi.object<AskedHome>({
+  ...priceCheckKeys,
+  builtYear: priceCheckKeys.builtYear.empty(null),
+});
+
+/** Each of these gives null for a link that lacks what its screen needs. */
+export function marketOfLink(params: LinkParams): CategoryQuery | null {
+  const regionCode = linkRegion(params.regionCode);
+  if (!findRegion(regionCode)) return null;
+  const wanted = linkChoice(params.category, CATEGORIES);
+  return { regionCode, category: offeredCategory(regionCode, wanted) };
+}
+
+export function dealsOfLink(params: LinkParams): DealsView | null {
+  const market = marketOfLink(params);
+  const month = linkText(params.month);
+  if (!market || !MONTH_PATTERN.test(month)) return null;
+  return {
+    ...market,
+    month,
+    sort: linkChoice(params.sort, DEAL_SORTS) ?? 'day',
+    order: linkChoice(params.order, ['asc', 'desc']) ?? 'desc',
+  };
+}
+
+export function buildingOfLink(params: LinkParams): BuildingQuery | null {
+  const regionCode = linkRegion(params.regionCode);
+  const lot = linkText(params.lot);
+  const isNeighbourhood = findRegion(regionCode)?.level === 'neighbourhood';
+  return isNeighbourhood && lot !== '' ? { regionCode, lot } : null;
+}
+
+export function homeOfLink(params: LinkParams): AskedHome | null {
+  const { error, value } = askedHomeSchema.validate({
+    areaM2: linkText(params.areaM2),
+    price: linkText(params.price),
+    builtYear: linkText(params.builtYear) || null,
+  });
+  return error ? null : value;
+}
