@@ -105,8 +105,8 @@ export const themes: Record<'light' | 'dark', Theme> = {
 
 /** Deepened where the title sits, so that white text keeps 4.5:1. */
 export const headerGradient = {
-  colors: ['#235C5C', '#2C7070', '#358B8B', '#EFA968'],
-  locations: [0, 0.6, 0.76, 1],
+  colors: ['#1F5757', '#2F7878', '#4A8781', '#EFA968'],
+  locations: [0, 0.6, 0.73, 1],
 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;

@@ -47,7 +47,7 @@ export const en = {
     ambiguous:
       'This could mean two amounts. Add the unit, such as 만, M or won.',
   },
-  notANumber: 'Write a number, such as 59.5.',
+  notANumber: 'Write a number in digits.',
   missingPage: {
     title: 'This page does not exist',
     hint: 'The link may be old or mistyped.',
@@ -144,7 +144,7 @@ export const ko: Translation<typeof en> = {
     ambiguous:
       '금액이 두 가지로 읽힙니다. 만, 천만, 원 같은 단위를 붙여 주세요.',
   },
-  notANumber: '59.5처럼 숫자로 입력해 주세요.',
+  notANumber: '숫자로 입력해 주세요.',
   missingPage: {
     title: '없는 페이지입니다',
     hint: '오래되었거나 잘못된 링크일 수 있습니다.',

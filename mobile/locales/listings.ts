@@ -74,6 +74,8 @@ export const en = {
     low: 'Low',
     high: 'High',
     notEnough: 'Not enough data',
+    noNeighbourhood:
+      'The address names no neighbourhood whose deals could be compared.',
     tooFew:
       'An estimate needs {{needed}} deals of a similar size in {{region}} since {{from}}. Found: {{found}}.',
     basis:
@@ -187,6 +189,7 @@ export const ko: Translation<typeof en> = {
     low: '하한',
     high: '상한',
     notEnough: '데이터가 부족합니다',
+    noNeighbourhood: '주소에 읍·면·동이 없어 비교할 거래를 찾을 수 없습니다.',
     tooFew:
       '{{from}} 이후 {{region}}의 비슷한 면적 거래가 {{found}}건입니다. {{needed}}건부터 추정할 수 있습니다.',
     basis:

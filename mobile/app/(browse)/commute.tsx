@@ -8,8 +8,9 @@ import { FormError } from '@/components/ui/FormError';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useSaveProfile } from '@/hooks/account/useProfile';
 import {
-  useSaveWorkplace,
+  workplaceChanges,
   useWorkplace,
   type Workplace,
 } from '@/hooks/nearby/useWorkplace';
@@ -20,11 +21,13 @@ export default function CommuteScreen(): ReactElement {
   const { t } = useTranslation();
   const saved = useWorkplace();
   const [picked, setPicked] = useState<Workplace | null>(null);
-  const saving = useSaveWorkplace();
+  const saving = useSaveProfile();
   const requireSignIn = useRequireSignIn();
   const workplace = picked ?? saved;
   const save = (value: Workplace | null): void =>
-    requireSignIn(() => saving.mutate(value, { onSuccess: goBack }));
+    requireSignIn(() =>
+      saving.mutate(workplaceChanges(value), { onSuccess: goBack }),
+    );
 
   const footer = (
     <>

@@ -23,7 +23,7 @@ export function CompareButton({ id }: { id: string }): ReactElement {
         <Button
           compact
           variant="secondary"
-          icon={held ? 'checkmark' : 'git-compare-outline'}
+          icon={held ? undefined : 'git-compare-outline'}
           label={t(held ? 'listings.compare.remove' : 'listings.compare.add')}
           style={{ flex: 1 }}
           onPress={() => setRefused(!toggleCompared(id))}

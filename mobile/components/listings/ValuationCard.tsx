@@ -1,5 +1,9 @@
 import type { Listing, ValuationResponse } from '@villa/domain/api/listings';
-import { findRegion, regionName } from '@villa/domain/regions';
+import {
+  findRegion,
+  neighbourhoodNameOf,
+  regionName,
+} from '@villa/domain/regions';
 import { MIN_COMPARABLES } from '@villa/domain/valuation';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -62,7 +66,9 @@ function Estimate({
       <Column gap="xs">
         <Text bold>{t('listings.valuation.notEnough')}</Text>
         <Text variant="small" color="secondary">
-          {t('listings.valuation.tooFew', facts)}
+          {neighbourhoodNameOf(valuation.regionCode)
+            ? t('listings.valuation.tooFew', facts)
+            : t('listings.valuation.noNeighbourhood')}
         </Text>
       </Column>
     );

@@ -6,6 +6,7 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { NoticeBanner } from '@/components/account/NoticeBanner';
 import { SampleStrip } from '@/components/ui/SampleStrip';
 import { usePlatformPreferences } from '@/hooks/usePlatformPreferences';
 import { useTheme } from '@/hooks/useTheme';
@@ -29,6 +30,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         style={{ flex: 1, backgroundColor: card }}
       >
         <SampleStrip />
+        <NoticeBanner />
         {children}
       </SafeAreaView>
     </ThemeProvider>

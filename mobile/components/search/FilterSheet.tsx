@@ -1,16 +1,16 @@
 import { LISTING_LIMITS } from '@villa/domain/listings';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Labelled } from '@/components/forms/Labelled';
 import { DealTypePills, ThemePills } from '@/components/listings/KindPills';
 import { AreaField } from '@/components/ui/AreaField';
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { MoneyField } from '@/components/ui/MoneyField';
 import { Pill, PillStrip } from '@/components/ui/Pill';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { NO_FILTERS, type SearchFilters } from '@/utils/search-filters';
 import { RangeFields } from './RangeFields';
@@ -22,23 +22,6 @@ interface FilterSheetProps {
 }
 
 const { maxPrice, maxAreaM2 } = LISTING_LIMITS;
-
-function Group({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Column gap="xs">
-      <Text variant="small" bold>
-        {title}
-      </Text>
-      {children}
-    </Column>
-  );
-}
 
 export function FilterSheet({
   value,
@@ -85,7 +68,7 @@ export function FilterSheet({
       footer={footer}
       onClose={onClose}
     >
-      <Group title={t('listings.field.dealType')}>
+      <Labelled label={t('listings.field.dealType')}>
         <PillStrip wrap>
           <DealTypePills
             value={dealTypes}
@@ -97,23 +80,23 @@ export function FilterSheet({
             onPress={() => setValue('directOnly', !directOnly)}
           />
         </PillStrip>
-      </Group>
-      <Group title={t('search.build.label')}>
+      </Labelled>
+      <Labelled label={t('search.build.label')}>
         <Segmented
           label={t('search.build.label')}
           options={buildOptions}
           value={build}
           onChange={(next) => setValue('build', next)}
         />
-      </Group>
-      <Group title={t('listings.field.rooms')}>
+      </Labelled>
+      <Labelled label={t('listings.field.rooms')}>
         <Segmented
           label={t('listings.field.rooms')}
           options={roomOptions}
           value={rooms}
           onChange={(next) => setValue('rooms', next)}
         />
-      </Group>
+      </Labelled>
       <RangeFields
         control={control}
         names={['minPrice', 'maxPrice']}
@@ -128,14 +111,14 @@ export function FilterSheet({
         limit={maxAreaM2}
         limitText={format.area(maxAreaM2)}
       />
-      <Group title={t('listings.field.themes')}>
+      <Labelled label={t('listings.field.themes')}>
         <PillStrip wrap>
           <ThemePills
             value={themes}
             onChange={(next) => setValue('themes', next)}
           />
         </PillStrip>
-      </Group>
+      </Labelled>
     </Sheet>
   );
 }

@@ -1,9 +1,6 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { ProfileChanges, User } from '@villa/domain/api/accounts';
+import type { ProfileChanges } from '@villa/domain/api/accounts';
 import type { LatLng } from '@villa/domain/distance';
-import { api } from '@/lib/api';
-import type { ApiFailure } from '@/lib/failure';
-import { updateUser, useUser } from '@/stores/session';
+import { useUser } from '@/stores/session';
 
 export interface Workplace extends LatLng {
   label: string;
@@ -24,16 +21,4 @@ export function workplaceChanges(workplace: Workplace | null): ProfileChanges {
     workplaceLng: workplace?.lng ?? null,
     workplaceLabel: workplace?.label ?? null,
   };
-}
-
-export function useSaveWorkplace(): UseMutationResult<
-  User,
-  ApiFailure,
-  Workplace | null
-> {
-  return useMutation({
-    mutationFn: async (workplace: Workplace | null) =>
-      (await api.patch<User>('/me', workplaceChanges(workplace))).data,
-    onSuccess: updateUser,
-  });
 }

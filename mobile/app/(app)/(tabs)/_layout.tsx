@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppHeader } from '@/components/navigation/AppHeader';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { size, typography } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { Text } from '@/components/ui/Text';
+import { size } from '@/constants/theme';
 import { useWideScreen } from '@/hooks/useWideScreen';
 
 const TABS = [
@@ -21,7 +21,6 @@ const TABS = [
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const wide = useWideScreen();
 
@@ -58,10 +57,18 @@ export default function TabsLayout(): ReactElement {
       backBehavior="history"
       screenOptions={{
         header,
-        tabBarActiveTintColor: colors.text,
-        tabBarInactiveTintColor: colors.brandText,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { ...typography.caption, fontWeight: '600' },
+        tabBarLabel: ({ focused, children }) => (
+          <Text
+            variant="caption"
+            bold
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            color={focused ? 'text' : 'brandText'}
+          >
+            {children}
+          </Text>
+        ),
         tabBarStyle: { height: size.bar + bottom, paddingTop: 4 },
       }}
     >
