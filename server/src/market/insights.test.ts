@@ -114,6 +114,18 @@ describe('the jeonse ratio', () => {
     expect((await ratio('11500-등촌동')).sampleCount).toBe(0);
   });
 
+  test('matches deals without a lot by the name of their estate', async () => {
+    const unnamed = { lot: '', building: '' };
+    await market.load([
+      { lot: '', building: '새마을(1단지)' },
+      unnamed,
+      ...leases([3], { lot: '', building: '새마을(2단지)' }),
+      ...leases([3], { lot: '' }),
+      ...leases([3], unnamed),
+    ]);
+    expect((await ratio()).sampleCount).toBe(1);
+  });
+
   test.each<Partial<Deal>>([
     { lot: '100-2' },
     { neighbourhood: '등촌동' },

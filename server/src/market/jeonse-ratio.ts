@@ -30,7 +30,8 @@ type Ratios = Map<string, number[]>;
 
 /** Deals match only on one lot, and on the same side of the ground. */
 function spotAt(batch: DealBatch, index: number): string | null {
-  const lot = batch.lots[index];
+  // An estate on land not yet given a lot is known by its name, less any phase in brackets.
+  const lot = batch.lots[index] || batch.buildings[index]?.replace(/\(.*/, '');
   return lot
     ? `${neighbourhoodAt(batch, index)} ${lot} ${isBasement(batch.floor[index] ?? 0)}`
     : null;

@@ -14,7 +14,6 @@ import { getBody } from '../testing/market';
 import { describeRealData, realFile } from '../testing/real-data';
 import { type TestServer, createTestServer } from '../testing/server';
 
-const SLOW_MS = 300_000;
 let server: TestServer;
 
 function expectedRows(name: string): string[][] {
@@ -47,36 +46,29 @@ function testExpectedPrices(folder: string): void {
   beforeAll(async () => {
     server = await createTestServer();
     await load();
-  }, SLOW_MS);
+  });
   afterAll(() => server.close());
 
-  test(
-    'every expected price is served, and importing again changes none',
-    { timeout: SLOW_MS },
-    async () => {
-      const points = await servedPoints();
-      const rows = expectedRows(`${folder}-prices`);
-      const wrong = rows.filter(
-        ([regionCode, category, month, p25, median, p75, count]) => {
-          const point = points.get(`${regionCode} ${category} ${month}`);
-          const gaps = [
-            point?.p25PerM2,
-            point?.medianPerM2,
-            point?.p75PerM2,
-          ].map((price, at) =>
+  test('every expected price is served, and importing again changes none', async () => {
+    const points = await servedPoints();
+    const rows = expectedRows(`${folder}-prices`);
+    const wrong = rows.filter(
+      ([regionCode, category, month, p25, median, p75, count]) => {
+        const point = points.get(`${regionCode} ${category} ${month}`);
+        const gaps = [point?.p25PerM2, point?.medianPerM2, point?.p75PerM2].map(
+          (price, at) =>
             Math.abs(Number(price) - Number([p25, median, p75][at])),
-          );
-          return (
-            point?.sampleCount !== Number(count) || gaps.some((gap) => gap > 1)
-          );
-        },
-      );
-      expect(wrong).toEqual([]);
-      expect(points.size).toBe(rows.length);
-      await load();
-      expect(await servedPoints()).toEqual(points);
-    },
-  );
+        );
+        return (
+          point?.sampleCount !== Number(count) || gaps.some((gap) => gap > 1)
+        );
+      },
+    );
+    expect(wrong).toEqual([]);
+    expect(points.size).toBe(rows.length);
+    await load();
+    expect(await servedPoints()).toEqual(points);
+  });
 }
 
 describeRealData('the records of 2026-05', () => testExpectedPrices('current'));
@@ -105,25 +97,21 @@ describeRealData('the records of 2014-07 to 2016-06', () => {
     ).toBe(427);
   });
 
-  test(
-    'every jeonse ratio is as expected, and no other district has one',
-    { timeout: SLOW_MS },
-    async () => {
-      const served: (string | number)[][] = [];
-      for (const { code: regionCode } of DISTRICTS) {
-        const { ratio, sampleCount } = await getBody<JeonseRatio>(
-          server,
-          '/prices/jeonse-ratio',
-          { regionCode },
-        );
-        if (ratio !== null) served.push([regionCode, ratio, sampleCount]);
-      }
-      const expected = expectedRows('history-jeonse-ratios').map(
-        ([code, ratio, count]) => [code, Number(ratio), Number(count)],
+  test('every jeonse ratio is as expected, and no other district has one', async () => {
+    const served: (string | number)[][] = [];
+    for (const { code: regionCode } of DISTRICTS) {
+      const { ratio, sampleCount } = await getBody<JeonseRatio>(
+        server,
+        '/prices/jeonse-ratio',
+        { regionCode },
       );
-      expect(served.sort()).toEqual(expected.sort());
-    },
-  );
+      if (ratio !== null) served.push([regionCode, ratio, sampleCount]);
+    }
+    const expected = expectedRows('history-jeonse-ratios').map(
+      ([code, ratio, count]) => [code, Number(ratio), Number(count)],
+    );
+    expect(served.sort()).toEqual(expected.sort());
+  });
 
   test.each(['화곡', 'ㅎㄱㄷ', 'hwagok', '화곡1동'])(
     '%s finds 화곡동 first',
