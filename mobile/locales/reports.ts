@@ -3,6 +3,7 @@ import type { Translation } from './translation';
 export const en = {
   title: 'Report this listing',
   mine: 'My reports',
+  latest: 'Latest: {{status}}',
   reward:
     'A report that a moderator upholds earns {{points}} points. The lister is not told who reported.',
   reason: 'What is wrong?',
@@ -14,7 +15,7 @@ export const en = {
     other: 'Something else',
   },
   detail: 'Details',
-  photos: 'Photos (optional)',
+  uploading: 'You can send once every photo is uploaded.',
   photo: 'Report photo {{number}}',
   send: 'Send report',
   sent: 'Report sent',
@@ -58,6 +59,7 @@ export const en = {
 export const ko: Translation<typeof en> = {
   title: '허위매물 신고',
   mine: '내 신고 내역',
+  latest: '최근 신고 {{status}}',
   reward:
     '신고가 인정되면 {{points}} 포인트를 드립니다. 신고자는 매물 등록자에게 공개되지 않습니다.',
   reason: '신고 사유',
@@ -69,7 +71,7 @@ export const ko: Translation<typeof en> = {
     other: '기타',
   },
   detail: '상세 내용',
-  photos: '사진 (선택)',
+  uploading: '사진 업로드가 끝나면 신고할 수 있습니다.',
   photo: '신고 사진 {{number}}',
   send: '신고하기',
   sent: '신고를 접수했습니다',

@@ -1,7 +1,7 @@
 import type { User } from '@villa/domain/api/accounts';
 import { formatPhone } from '@villa/domain/contacts';
-import { router, useFocusEffect, type Href } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GradientHeader } from '@/components/ui/GradientHeader';
 import type { IconName } from '@/components/ui/Icon';
@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Layout';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
-import { useProfileRefresh } from '@/hooks/account/useProfile';
+import { useMyStanding } from '@/hooks/account/useProfile';
 import { useFormat } from '@/hooks/useFormat';
 import { LeaveRows } from './LeaveRows';
 import { NotificationToggle } from './NotificationToggle';
@@ -33,10 +33,8 @@ function link(
 export function MyPage({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { refetch } = useProfileRefresh();
-  useFocusEffect(
-    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
-  );
+  const { data, refetch } = useMyStanding();
+  const latest = data?.latestReport;
 
   const header = (
     <GradientHeader
@@ -71,7 +69,15 @@ export function MyPage({ user }: { user: User }): ReactElement {
           'chatbubbles-outline',
           t('consultations.title'),
         )}
-        {link('/my-reports', 'flag-outline', t('reports.mine'))}
+        {link(
+          '/my-reports',
+          'flag-outline',
+          t('reports.mine'),
+          latest &&
+            t('reports.latest', {
+              status: t(`reports.status.${latest.status}`),
+            }),
+        )}
         {link('/notices', 'mail-outline', t('account.notices.title'))}
       </RowGroup>
       <RowGroup title={t('account.groups.settings')}>

@@ -6,23 +6,42 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { ProfileChanges, User } from '@villa/domain/api/accounts';
+import type { Page } from '@villa/domain/api/paging';
+import type { Report } from '@villa/domain/api/reports';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { api, getJson } from '@/lib/api';
 import type { ApiFailure } from '@/lib/failure';
 import { updateUser } from '@/stores/session';
 
 export type SaveProfile = UseMutationResult<User, ApiFailure, ProfileChanges>;
 
-/** Fetches the account into the session, since role and points change on the server. */
-export function useProfileRefresh(): UseQueryResult<User> {
-  return useQuery({
+interface Standing {
+  latestReport: Report | undefined;
+}
+
+async function fetchStanding(): Promise<Standing> {
+  const quietly = { background: true };
+  const [user, reports] = await Promise.all([
+    getJson<User>('/me', undefined, quietly),
+    getJson<Page<Report>>('/me/reports', { pageSize: 1 }, quietly),
+  ]);
+  updateUser(user);
+  return { latestReport: reports.items[0] };
+}
+
+/** For My page. Role, points and reports change on the server, so each visit fetches them. */
+export function useMyStanding(): UseQueryResult<Standing> {
+  const query = useQuery({
     queryKey: ['me'],
-    queryFn: async () => {
-      const user = await getJson<User>('/me', undefined, { background: true });
-      updateUser(user);
-      return user;
-    },
+    queryFn: fetchStanding,
     meta: { account: true },
   });
+  const { refetch } = query;
+  useFocusEffect(
+    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
+  );
+  return query;
 }
 
 export function useSaveProfile(): SaveProfile {

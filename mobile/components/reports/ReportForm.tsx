@@ -1,0 +1,99 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import {
+  MAX_REPORT_PHOTOS,
+  MAX_REPORT_TEXT_LENGTH,
+  REPORT_REASONS,
+  REWARD_POINTS,
+  type ReportFields,
+} from '@villa/domain/api/reports';
+import { reportFieldsSchema } from '@villa/domain/schemas/reports';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Labelled } from '@/components/forms/Labelled';
+import { LeaveGuard } from '@/components/forms/LeaveGuard';
+import { SentScreen } from '@/components/forms/SentScreen';
+import { SubmitBar } from '@/components/forms/SubmitBar';
+import { PhotoUploader } from '@/components/photos/PhotoUploader';
+import { Notice } from '@/components/ui/Notice';
+import { PillRow } from '@/components/ui/Pill';
+import { Screen } from '@/components/ui/Screen';
+import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
+import { useFileReport } from '@/hooks/reports/useReports';
+import { useFormat } from '@/hooks/useFormat';
+
+export function ReportForm({ listingId }: { listingId: string }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const send = useFileReport();
+  const uploads = usePhotoUploads({ max: MAX_REPORT_PHOTOS });
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm<ReportFields>({
+    resolver: joiResolver(reportFieldsSchema),
+    defaultValues: { detail: '' },
+  });
+  const reason = useController({ control, name: 'reason' });
+  const submit = handleSubmit((fields) =>
+    send.mutate(
+      { ...fields, listingId, photoPaths: uploads.paths },
+      // Uploads belong to an account, and another may have signed in since.
+      { onError: ({ fields }) => fields.photoPaths && uploads.uploadAgain() },
+    ),
+  );
+
+  if (send.isSuccess)
+    return (
+      <SentScreen title={t('reports.sent')} hint={t('reports.sentHint')} />
+    );
+  return (
+    <Screen
+      footer={
+        <>
+          {uploads.isPending && (
+            <Notice tone="neutral" text={t('reports.uploading')} />
+          )}
+          <SubmitBar
+            label={t('reports.send')}
+            request={send}
+            disabled={uploads.isPending}
+            messages={t('reports.refusals', { returnObjects: true })}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Notice
+        icon="gift-outline"
+        text={t('reports.reward', { points: format.count(REWARD_POINTS) })}
+      />
+      <Labelled
+        label={t('reports.reason')}
+        error={reason.fieldState.error && t('reports.chooseReason')}
+      >
+        <PillRow
+          wrap
+          label={t('reports.reason')}
+          options={REPORT_REASONS.map((value) => ({
+            value,
+            label: t(`reports.reasons.${value}`),
+          }))}
+          value={reason.field.value}
+          onChange={reason.field.onChange}
+        />
+      </Labelled>
+      <FormTextField
+        multiline
+        control={control}
+        name="detail"
+        label={t('reports.detail')}
+        limit={MAX_REPORT_TEXT_LENGTH}
+      />
+      <PhotoUploader uploads={uploads} />
+      <LeaveGuard when={isDirty || uploads.photos.length > 0} />
+    </Screen>
+  );
+}
