@@ -7,6 +7,7 @@ const NEIGHBOURHOOD_NAME = /^[가-힣][가-힣\d]{0,18}[동읍면가]$/;
 const RI_NAME = /^[가-힣][가-힣\d]*리(?=$|[(\d])/;
 /** The only neighbourhoods whose names end as a road's does. */
 const NAMED_AS_ROADS = ['세종로', '남성로', '시장북로'];
+const NUMBERED_BY_LAW = ['상도1동', '대저1동', '대저2동'];
 
 function wordsOf(text: string): string[] {
   return text
@@ -19,7 +20,9 @@ function wordsOf(text: string): string[] {
 function withLegalDongs(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/([가-힣]{2})\d{1,2}동/g, '$1동')
+    .replace(/([가-힣]{2})\d{1,2}동/g, (name, stem: string) =>
+      NUMBERED_BY_LAW.includes(name) ? name : `${stem}동`,
+    )
     .replace(/([동로]) (\d가)(?![가-힣])/g, '$1$2');
 }
 
