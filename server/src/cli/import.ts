@@ -1,4 +1,3 @@
-import path from 'node:path';
 import type { Context } from '../context';
 import { importPaths, type ImportOptions, type ImportReport } from '../records';
 import { reportLines } from './import-report';
@@ -18,18 +17,15 @@ async function importWithProgress(
 ): Promise<ImportReport> {
   const { SingleBar } = await import('cli-progress');
   const bar = new SingleBar({
-    format: '{bar} {value}/{total} {name}',
+    format: '{bar} {value}/{total} files',
     clearOnComplete: true,
     linewrap: true,
   });
   try {
     return await importPaths(context, paths, {
       ...options,
-      onProgress: ({ done, total, file = '' }) => {
-        const payload = { name: path.basename(file) };
-        if (done === 0) bar.start(total, 0, payload);
-        else bar.update(done, payload);
-      },
+      onProgress: (done, total) =>
+        done === 0 ? bar.start(total, 0) : bar.update(done),
     });
   } finally {
     bar.stop();

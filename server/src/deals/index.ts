@@ -1,5 +1,14 @@
 export type { BatchFilter, DealBatch } from './batch';
-export { batchOf, compareDeals, compareFacts, dealAt, dealsOf } from './pack';
+export {
+  batchOf,
+  compareDeals,
+  compareFacts,
+  dealAt,
+  dealsOf,
+  packInOrder,
+  unpack,
+} from './pack';
+export type { BatchRow } from './stored-batch';
 export {
   type BatchOptions,
   NUMBERS_ONLY,

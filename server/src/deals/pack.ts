@@ -34,13 +34,13 @@ export function compareDeals(a: Deal, b: Deal): number {
   );
 }
 
-export function packDeals(key: BatchKey, deals: readonly Deal[]): BatchRow {
+function pack(key: BatchKey, deals: readonly Deal[]): BatchRow {
   const row: BatchRow = {
     deal_type: key.dealType,
     district_code: key.districtCode,
     month: key.month,
     neighbourhoods: '',
-    numbers: Buffer.alloc(deals.length * BYTES_PER_DEAL),
+    numbers: new Uint8Array(deals.length * BYTES_PER_DEAL),
     lots: deals.map(({ lot }) => lot).join(LIST_SEPARATOR),
     buildings: deals.map(({ building }) => building).join(LIST_SEPARATOR),
   };
@@ -61,6 +61,15 @@ export function packDeals(key: BatchKey, deals: readonly Deal[]): BatchRow {
   return row;
 }
 
+/** The row to store for these deals, which it sorts. */
+export function packInOrder(key: BatchKey, deals: Deal[]): BatchRow {
+  return pack(key, deals.sort(compareDeals));
+}
+
+export function unpack(row: BatchRow): DealBatch {
+  return new StoredBatch(row);
+}
+
 /** The batch of deals that share a type, district and month, in the order given. */
 export function batchOf(deals: readonly Deal[]): DealBatch {
   const [first] = deals;
@@ -68,7 +77,7 @@ export function batchOf(deals: readonly Deal[]): DealBatch {
     throw new RangeError(
       'A batch takes its type, district and month from its first deal.',
     );
-  return new StoredBatch(packDeals(first, deals));
+  return unpack(pack(first, deals));
 }
 
 export function dealAt(batch: DealBatch, index: number): Deal {

@@ -1,10 +1,9 @@
-import type { Deal, DealType } from '@villa/domain/deals';
+import type { DealType } from '@villa/domain/deals';
 import type { Month } from '@villa/domain/months';
 import { insertRows } from '../db/insert-rows';
 import type { Reader, Writer } from '../db/store';
 import type { BatchFilter, DealBatch } from './batch';
-import { packDeals } from './pack';
-import { StoredBatch } from './stored-batch';
+import { StoredBatch, type BatchRow } from './stored-batch';
 
 const TEXT_COLUMNS = ['lots', 'buildings'] as const;
 
@@ -42,22 +41,22 @@ export async function readBatches(
   return rows.map((row) => new StoredBatch(row));
 }
 
-/** Puts these deals in the place of all that each district holds for the month. */
+/** Puts these rows in the place of all that their districts hold for the month. */
 export async function replaceBatches(
   tx: Writer,
   dealType: DealType,
   month: Month,
-  dealsByDistrict: ReadonlyMap<string, readonly Deal[]>,
-): Promise<DealBatch[]> {
+  rows: readonly BatchRow[],
+): Promise<void> {
   await tx
     .deleteFrom('deal_batches')
     .where('deal_type', '=', dealType)
-    .where('district_code', 'in', [...dealsByDistrict.keys()])
+    .where(
+      'district_code',
+      'in',
+      rows.map((row) => row.district_code),
+    )
     .where('month', '=', month)
     .execute();
-  const rows = [...dealsByDistrict].map(([districtCode, deals]) =>
-    packDeals({ dealType, districtCode, month }, deals),
-  );
   await insertRows(tx, 'deal_batches', rows);
-  return rows.map((row) => new StoredBatch(row));
 }

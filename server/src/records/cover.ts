@@ -1,5 +1,6 @@
 import { DealFlag, type Deal, type DealType } from '@villa/domain/deals';
 import type { Month } from '@villa/domain/months';
+import { packInOrder, type BatchRow } from '../deals';
 import { allDays, daysBetween, type Days } from '../statistics';
 
 /** Blank, 신규 and 갱신, as `Deal.flags` holds them. Receipts are stored in this order. Sales are all blank. */
@@ -15,6 +16,8 @@ export interface Cover {
   kinds: readonly number[];
   /** Null for the whole district. */
   neighbourhoods: readonly string[] | null;
+  /** Districts that it may hold under a former border. In them it covers only the former districts that it has deals in. */
+  perhapsPartial: readonly string[];
 }
 
 /** What one source holds for one month. */
@@ -22,8 +25,8 @@ export interface SourceMonth {
   dealType: DealType;
   month: Month;
   cover: Cover;
-  /** Each district that it covers. The list is empty where all its rows were skipped. */
-  districts: Map<string, Deal[]>;
+  /** One for each district that it covers, empty where all its rows were skipped. */
+  batches: BatchRow[];
   /** The provinces, or the whole country, for which a download of part of the month was asked. */
   askedAreas: readonly string[];
 }
@@ -37,8 +40,12 @@ export function wholeMonth(
     days: allDays(month),
     kinds: CONTRACT_KINDS,
     neighbourhoods: null,
+    perhapsPartial: [],
   };
-  return { dealType, month, cover, districts, askedAreas: [] };
+  const batches = [...districts].map(([districtCode, deals]) =>
+    packInOrder({ dealType, districtCode, month }, deals),
+  );
+  return { dealType, month, cover, batches, askedAreas: [] };
 }
 
 export function contractKindOf(flags: number): number {

@@ -1,5 +1,3 @@
-import { alreadyDecoded, type Table } from '../tables';
-
 export type FeedItem = Record<string, string>;
 
 /** `code` is the service's own, such as `22`; null where the reply is not the service's at all. */
@@ -76,20 +74,4 @@ export async function parseFeedReply(text: string): Promise<FeedReply> {
   } catch {
     return failure('', 'it is cut off, or is not XML');
   }
-}
-
-/** The feed leaves out a tag that no item has a value for, and these are then blank, not missing. */
-const OPTIONAL_TAGS = ['buildYear'];
-
-/** Items as rows under their tags, so that the reader of files reads them too. */
-export function feedTable(items: readonly FeedItem[]): Table {
-  const tags = new Set(items.flatMap(Object.keys));
-  const header = [
-    ...new Set([...tags, ...(tags.has('sggCd') ? OPTIONAL_TAGS : [])]),
-  ];
-  const rows = items.map((item, index) => ({
-    cells: header.map((tag) => item[tag] ?? ''),
-    line: index + 1,
-  }));
-  return { sheetName: '', notice: [], header, rows, decode: alreadyDecoded };
 }

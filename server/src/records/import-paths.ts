@@ -1,44 +1,50 @@
+import { lastFullMonth } from '@villa/domain/months';
 import type { Context } from '../context';
 import { OperatorError } from '../operator-error';
-import { openFile } from '../tables';
-import { importContents, type ContentsOptions } from './import-contents';
+import { importOther, type StoringOptions } from './import-other';
 import { listFiles } from './list-files';
+import type { FileReading } from './reading/read-file';
+import { readFiles } from './reading/read-files';
+import { sampleData } from './reading/refusals';
 import {
   sumReports,
   type FileReport,
   type ImportReport,
   type SourceReport,
 } from './report';
+import { storeReadings } from './store-readings';
 
-export interface ImportOptions extends ContentsOptions {
-  /** Called before each file, and once more with no file at the end. */
-  onProgress?(progress: { done: number; total: number; file?: string }): void;
+export interface ImportOptions extends StoringOptions {
+  /** Called at the start, and after each file. */
+  onProgress?(done: number, total: number): void;
 }
 
-const FILE_FAULTS: Record<string, string> = {
-  ENOENT: 'There is no such file or folder.',
-  ENOTDIR: 'There is no such file or folder.',
-  EACCES: 'This user is not allowed to read it.',
-  EPERM: 'This user is not allowed to read it.',
-  EBUSY: 'Another program has locked it. Close it there first.',
-  ELOOP: 'It is a link that leads back to itself.',
-};
-
-async function importFile(
+async function storeFile(
   context: Context,
   file: string,
-  options: ImportOptions,
+  found: FileReading,
+  options: StoringOptions,
 ): Promise<SourceReport[]> {
-  try {
-    return await importContents(context, await openFile(file), options);
-  } catch (error) {
-    const cause =
-      error instanceof OperatorError
-        ? error.message
-        : FILE_FAULTS[(error as NodeJS.ErrnoException).code ?? ''];
-    if (cause === undefined) throw error;
-    return [{ kind: 'refused', changed: false, cause }];
+  switch (found.kind) {
+    case 'deals':
+      if (
+        !options.allowSample &&
+        found.readings.some(({ isSample }) => isSample)
+      )
+        throw sampleData();
+      return storeReadings(context, found.readings, options.force ?? false);
+    case 'other':
+      return importOther(context.store, file, options);
+    case 'empty':
+      return [{ kind: 'empty', changed: false }];
+    case 'refused':
+      throw new OperatorError(found.cause);
   }
+}
+
+function asRefusal(error: unknown): SourceReport[] {
+  if (!(error instanceof OperatorError)) throw error;
+  return [{ kind: 'refused', changed: false, cause: error.message }];
 }
 
 /** Imports every file at or under the paths, each in its own transaction. A refused file does not stop the others. */
@@ -54,11 +60,17 @@ export async function importPaths(
   }
   const files = await listFiles(paths);
   const reports: FileReport[] = [];
-  for (const [done, file] of files.entries()) {
-    options.onProgress?.({ done, total: files.length, file });
-    for (const report of await importFile(context, file, options))
-      reports.push({ file, ...report });
+  let done = 0;
+  options.onProgress?.(done, files.length);
+  for await (const [file, found] of readFiles(
+    files,
+    lastFullMonth(context.now()),
+  )) {
+    const stored = await storeFile(context, file, found, options).catch(
+      asRefusal,
+    );
+    reports.push(...stored.map((report) => ({ file, ...report })));
+    options.onProgress?.(++done, files.length);
   }
-  options.onProgress?.({ done: files.length, total: files.length });
   return sumReports(reports);
 }

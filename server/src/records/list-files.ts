@@ -1,8 +1,8 @@
 import { readdir, realpath } from 'node:fs/promises';
 import path from 'node:path';
 
-/** What file managers and an open Excel leave beside the files. */
-const LITTER = /^(\.|~\$)|^(thumbs\.db|desktop\.ini|__macosx)$/i;
+/** What file managers and an open Excel leave beside the files, and a folder's own description. */
+const LITTER = /^(\.|~\$)|^(thumbs\.db|desktop\.ini|__macosx|readme\.md)$/i;
 
 async function filesUnder(
   location: string,

@@ -69,8 +69,10 @@ export function countDeals(batch: DealBatch): DealCounts {
   };
 }
 
-/** Every loaded district and month, oldest first. It reads the whole history: derive from it once per figures version. */
-export async function readDistrictMonths(db: Reader): Promise<DistrictMonth[]> {
+/** Every loaded district and month, oldest first, parsed as it is walked. Derive from it once per figures version. */
+export async function readDistrictMonths(
+  db: Reader,
+): Promise<Iterable<DistrictMonth>> {
   const loaded = await readLoadedMonths(db);
   const rows = await db
     .selectFrom('deal_counts')
@@ -79,13 +81,15 @@ export async function readDistrictMonths(db: Reader): Promise<DistrictMonth[]> {
     .orderBy('deal_type')
     .orderBy('province_code')
     .execute();
-  return rows.flatMap(({ deal_type: dealType, month, districts }) =>
-    (JSON.parse(districts) as DealCounts[]).map((counts) => ({
-      dealType,
-      month,
-      provisional:
-        loaded[dealType].get(month)?.get(counts.districtCode) ?? false,
-      ...counts,
-    })),
-  );
+  return {
+    *[Symbol.iterator](): Iterator<DistrictMonth> {
+      for (const { deal_type: dealType, month, districts } of rows) {
+        for (const counts of JSON.parse(districts) as DealCounts[]) {
+          const provisional =
+            loaded[dealType].get(month)?.get(counts.districtCode) ?? false;
+          yield { dealType, month, provisional, ...counts };
+        }
+      }
+    },
+  };
 }

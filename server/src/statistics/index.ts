@@ -2,6 +2,7 @@ export { type Coverage, readCoverage } from './coverage';
 export {
   type DealCounts,
   type DistrictMonth,
+  countDeals,
   readDistrictMonths,
 } from './deal-counts';
 export { type PriceStat, readPriceStats } from './price-stats';

@@ -23,7 +23,7 @@ declare module '../db/tables' {
 }
 
 export function daysBetween(first: number, last: number): Days {
-  return last < first ? 0 : 2 ** last - 2 ** (first - 1);
+  return last < first ? 0 : (-1 >>> (32 - last)) & (-1 << (first - 1));
 }
 
 export function allDays(month: Month): Days {

@@ -9,23 +9,21 @@ import {
 } from './sheet';
 
 const SEPARATORS = [',', '\t', ';', '|'];
-const SAMPLE_LENGTH = 16_384;
+const BLOCK_LENGTH = 16_384;
 const MAX_LINES_IN_ROW = 50;
 
+/** The rows of these lines. One whose quotation is still open at the end is left out. */
+type Split = (lines: readonly string[]) => string[][];
+
 function commonestSeparator(text: string): string {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+  const sample = text.slice(0, BLOCK_LENGTH);
   const counts = SEPARATORS.map((separator) => sample.split(separator).length);
   return SEPARATORS[counts.indexOf(Math.max(...counts))] ?? ',';
 }
 
-/**
- * Splits one record; null while a quote is open. udsv trusts every row to be as wide as the first,
- * so it is told of no columns and given each record alone, closed by a separator.
- */
-function recordSplitter(
-  separator: string,
-): (record: string) => string[] | null {
-  const parser = initParser({
+// udsv trusts all rows to be equally wide. So it is told of no columns, and each line is closed by a separator.
+function splitter(separator: string): Split {
+  const schema = {
     skip: 0,
     cols: [],
     col: separator,
@@ -33,13 +31,35 @@ function recordSplitter(
     encl: '"',
     esc: '"',
     trim: false,
-  });
-  const ending = `${separator}\n`;
-  return (record) => {
-    const [cells] = parser.stringArrs(record + ending);
-    cells?.pop();
-    return cells ?? null;
   };
+  const parser = initParser(schema);
+  return (lines) => {
+    const rows = parser.stringArrs([...lines, ''].join(`${separator}\n`));
+    for (const cells of rows) cells.pop();
+    return rows;
+  };
+}
+
+/** Whole lines, a few at a time, so that a large file is never held as cells. */
+function* blocksOf(text: string): IterableIterator<string[]> {
+  const lineEnd = text.includes('\n') ? '\n' : '\r';
+  for (let start = 0; start < text.length;) {
+    const found = text.indexOf(
+      lineEnd,
+      Math.min(start + BLOCK_LENGTH, text.length - 1),
+    );
+    const end = found < 0 ? text.length : found;
+    const block = text.slice(start, end);
+    if (block.length > BLOCK_LENGTH + MAX_ROW_LENGTH) {
+      throw new RefusedFile(
+        `It has a line of over ${MAX_ROW_LENGTH} characters, so it is not a table.`,
+      );
+    }
+    yield (lineEnd === '\n' ? block.replaceAll('\r', '') : block).split(
+      lineEnd,
+    );
+    start = end + 1;
+  }
 }
 
 /** Where every cell is quoted, only a cut leaves a separator at the end of a line. */
@@ -50,41 +70,44 @@ function lacksLastCell(text: string, separator: string): boolean {
   );
 }
 
+function unclosedQuote(line: number): RefusedFile {
+  return new RefusedFile(
+    `A quotation mark on line ${line} is never closed. Mend that line, or download it again.`,
+  );
+}
+
 function* rowsOf(text: string, separator: string): IterableIterator<Row> {
-  const split = recordSplitter(separator);
-  const lineEnd = text.includes('\n') ? '\n' : '\r';
-  let start = 0;
+  const split = splitter(separator);
   let line = 1;
-  let linesInRow = 0;
-  for (let next = 0; next < text.length;) {
-    const found = text.indexOf(lineEnd, next);
-    let end = found < 0 ? text.length : found;
-    next = end + 1;
-    while (end > start && text[end - 1] === '\r') end--;
-    if (end - start > MAX_ROW_LENGTH)
-      throw new RefusedFile(
-        `Line ${line} is over the limit of ${MAX_ROW_LENGTH} characters, so it is not a table.`,
-      );
-    const cells = split(text.slice(start, end));
-    linesInRow++;
-    if (cells) {
-      if (found < 0 && lacksLastCell(text, separator)) throw cutOff(line);
-      yield { cells, line, isUnfinished: found < 0 };
-      start = next;
-      line += linesInRow;
-      linesInRow = 0;
-    } else if (next >= text.length && linesInRow === 1) {
-      throw cutOff(line);
-    } else if (next >= text.length || linesInRow === MAX_LINES_IN_ROW) {
-      throw new RefusedFile(
-        `A quotation mark on line ${line} is never closed. Mend that line, or download it again.`,
-      );
+  let open: string[] = [];
+  for (const lines of blocksOf(text)) {
+    const rows = open.length === 0 ? split(lines) : [];
+    if (rows.length === lines.length) {
+      for (const cells of rows) yield { cells, line: line++ };
+      continue;
+    }
+    // Some cell holds a line break.
+    for (const next of lines) {
+      if (open.push(next) > MAX_LINES_IN_ROW) throw unclosedQuote(line);
+      const [cells] = split([open.join('\n')]);
+      if (!cells) continue;
+      yield { cells, line };
+      line += open.length;
+      open = [];
     }
   }
+  if (open.length > 0)
+    throw open.length === 1 ? cutOff(line) : unclosedQuote(line);
+  if (lacksLastCell(text, separator)) throw cutOff(line - 1);
 }
 
 /** Text whose cells are parted by commas, tabs, semicolons or bars. */
 export function delimitedSheet(text: string, decode: Decode): Sheet {
   const separator = commonestSeparator(text);
-  return { name: '', decode, rows: () => rowsOf(text, separator) };
+  return {
+    name: '',
+    decode,
+    lacksLineEnd: !/[\r\n]/.test(text.slice(-1)),
+    rows: () => rowsOf(text, separator),
+  };
 }

@@ -18,33 +18,33 @@ export interface Table {
 }
 
 function hasText(cell: string): boolean {
-  return cell !== '' && /[^ \t]/.test(cell);
+  return cell.trim() !== '';
 }
 
-function* bodyRows(rows: Iterable<Row>, width: number): IterableIterator<Row> {
-  let shortRows = 0;
-  let lastShortLine = 0;
+function* bodyRows(
+  rows: Iterable<Row>,
+  width: number,
+  lacksLineEnd = false,
+): IterableIterator<Row> {
+  let last: Row | undefined;
+  // Some programs drop the empty cells at the end of every row, and then a short last row is no sign of a cut.
+  let isRagged = false;
   for (const row of rows) {
     const { cells, line } = row;
-    if (
-      row.isUnfinished &&
-      cells.length < width &&
-      shortRows === 0 &&
-      cells.some(hasText)
-    )
-      throw cutOff(line);
     if (!cells.some(hasText)) continue;
     if (cells.length > width && cells.slice(width).some(hasText)) {
       throw new RefusedFile(
         `Line ${line} has more cells than the header. Put quotation marks around values that hold a separator, or download it again.`,
       );
     }
-    // A lone cell is a note. Some programs drop the empty cells at the end of every row.
-    lastShortLine = cells.length > 1 && cells.length < width ? line : 0;
-    if (lastShortLine > 0) shortRows++;
+    isRagged ||=
+      last !== undefined && last.cells.length > 1 && last.cells.length < width;
+    last = row;
     yield row;
   }
-  if (lastShortLine > 0 && shortRows === 1) throw cutOff(lastShortLine);
+  if (!last || isRagged || last.cells.length >= width) return;
+  // A lone cell on a closed line is a note.
+  if (lacksLineEnd || last.cells.length > 1) throw cutOff(last.line);
 }
 
 /** The first rows of a sheet, decoded. */
@@ -62,7 +62,7 @@ export function* openingRows(
 }
 
 /** The table under the first row that `isHeader` accepts, whatever titles stand above it. */
-export function findTable(
+function findTable(
   sheet: Sheet,
   isHeader: (cells: readonly string[]) => boolean,
 ): Table | null {
@@ -74,13 +74,21 @@ export function findTable(
         sheetName: sheet.name,
         notice,
         header: cells,
-        rows: bodyRows(rows, cells.length),
+        rows: bodyRows(rows, cells.length, sheet.lacksLineEnd),
         decode: sheet.decode,
       };
     }
     notice.push(...cells.filter(Boolean));
   }
   return null;
+}
+
+/** One for each sheet that has such a header. */
+export function findTables(
+  sheets: readonly Sheet[],
+  isHeader: (cells: readonly string[]) => boolean,
+): Table[] {
+  return sheets.flatMap((sheet) => findTable(sheet, isHeader) ?? []);
 }
 
 export function* decodedRows({

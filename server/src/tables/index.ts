@@ -1,6 +1,6 @@
-export { type Table, decodedRows, findTable, openingRows } from './find-table';
+export { type Table, decodedRows, findTables, openingRows } from './find-table';
 export { tooLarge } from './limits';
-export { type FileContents, openBytes, openFile } from './open-file';
+export { openFile } from './open-file';
 export {
   type Decode,
   RefusedFile,

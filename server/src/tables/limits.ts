@@ -2,8 +2,8 @@ import { RefusedFile } from './sheet';
 
 const MB = 1024 * 1024;
 
-/** A year of leases for all Korea is about 60 MB as CSV. */
-export const MAX_FILE_BYTES = 256 * MB;
+/** A year of leases for all Korea is about 60 MB as CSV. One string holds at most 512 MB. */
+export const MAX_FILE_BYTES = 480 * MB;
 export const MAX_UNPACKED_BYTES = 1024 * MB;
 export const MAX_ROW_LENGTH = 32_768;
 /** How far down a header is looked for. */

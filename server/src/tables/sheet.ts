@@ -8,8 +8,6 @@ export interface Row {
   cells: readonly string[];
   /** The line of a text file, or the row of a sheet, from 1. */
   line: number;
-  /** Set on the last line of a text file that lacks its line ending. */
-  isUnfinished?: boolean;
 }
 
 export type Decode = (cell: string) => string;
@@ -21,6 +19,8 @@ export interface Sheet {
   /** Starts from the top at each call. */
   rows(): IterableIterator<Row>;
   decode: Decode;
+  /** True for text whose last line is not closed, as after a cut. */
+  lacksLineEnd?: boolean;
 }
 
 export const alreadyDecoded: Decode = (cell) => cell;

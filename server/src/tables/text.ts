@@ -11,7 +11,9 @@ const MARKED_ENCODINGS: Record<string, string> = {
 
 // Node's own 'euc-kr' decoder garbles syllables such as 똠.
 const decodeCp949: Decode = (cell) =>
-  iconv.decode(Buffer.from(cell, 'latin1'), 'cp949');
+  /[\x80-\xff]/.test(cell)
+    ? iconv.decode(Buffer.from(cell, 'latin1'), 'cp949')
+    : cell;
 
 /**
  * The text of a file in UTF-8, UTF-16 or CP949. CP949 is left as one character a byte, to be decoded

@@ -1,6 +1,7 @@
-import type { Deal } from '@villa/domain/deals';
+import { DEAL_TYPES, type Deal } from '@villa/domain/deals';
 import type { Context } from '../context';
-import { storeSource, wholeMonth, type SourceMonth } from '../records';
+import { groupBy } from '../reference';
+import { storeSource, wholeMonth } from '../records';
 
 /** An older villa sold in 화곡동 for 4,000,000 KRW per m², unless told otherwise. */
 export function makeDeal(overrides: Partial<Deal> = {}): Deal {
@@ -29,17 +30,22 @@ export async function importDeals(
   context: Context,
   deals: readonly Partial<Deal>[],
 ): Promise<void> {
-  const months = new Map<string, SourceMonth>();
-  for (const deal of deals.map((each) => makeDeal(each))) {
-    const { dealType, month, districtCode } = deal;
-    const source =
-      months.get(dealType + month) ?? wholeMonth(dealType, month, new Map());
-    const district = source.districts.get(districtCode) ?? [];
-    district.push(deal);
-    source.districts.set(districtCode, district);
-    months.set(dealType + month, source);
-  }
+  const all = deals.map((each) => makeDeal(each));
+  const months = DEAL_TYPES.flatMap((dealType) =>
+    [
+      ...groupBy(
+        all.filter((deal) => deal.dealType === dealType),
+        ({ month }) => month,
+      ),
+    ].map(([month, inMonth]) =>
+      wholeMonth(
+        dealType,
+        month,
+        groupBy(inMonth, ({ districtCode }) => districtCode),
+      ),
+    ),
+  );
   await context.store.write((tx) =>
-    storeSource(tx, [...months.values()], context.now(), true),
+    storeSource(tx, months, context.now(), true),
   );
 }

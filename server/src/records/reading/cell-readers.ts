@@ -34,26 +34,34 @@ const READERS = {
 /** Each takes a cell as the file holds it. */
 export type CellReaders = {
   [Name in keyof typeof READERS]: (
-    cell?: string,
+    cell: string,
   ) => ReturnType<(typeof READERS)[Name]>;
 };
 
 const PLAIN_NUMBER = /^[\d.,]*$/;
 
-/** A column has few distinct values, so each is decoded and read once. */
+/** A column has few distinct values, often in runs, so each is decoded and read once. */
 function remembered(
   read: (text: string) => unknown,
   decode: Decode,
-): (cell?: string) => unknown {
+): (cell: string) => unknown {
   const known = new Map<string, unknown>();
-  return (cell = '') => {
-    let value = known.get(cell);
-    if (value === undefined) {
+  let lastCell = '';
+  let lastValue = read('');
+  return (cell) => {
+    if (cell === lastCell) return lastValue;
+    lastCell = cell;
+    lastValue = known.get(cell);
+    if (lastValue === undefined) {
       if (known.size === MAX_REMEMBERED) known.clear();
-      value = read(PLAIN_NUMBER.test(cell) ? cell : cells.tidy(decode(cell)));
-      known.set(cell, value);
+      // A copy, since a cell is a slice that would keep its whole block in memory.
+      const copy = JSON.parse(JSON.stringify(cell)) as string;
+      lastValue = read(
+        PLAIN_NUMBER.test(copy) ? copy : cells.tidy(decode(copy)),
+      );
+      known.set(copy, lastValue);
     }
-    return value;
+    return lastValue;
   };
 }
 

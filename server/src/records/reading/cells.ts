@@ -2,7 +2,7 @@ import { DealFlag } from '@villa/domain/deals';
 
 // Each reader takes tidied text, and returns null for what it cannot read without guessing.
 
-const KRW_PER_UNIT = 10_000;
+export const KRW_PER_UNIT = 10_000;
 const AREA_STEPS_PER_M2 = 10_000;
 const BLANK = /^(-|–|—|n\/?a|#n\/a|nan|null|none)$/i;
 

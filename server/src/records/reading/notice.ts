@@ -21,7 +21,8 @@ export interface Notice {
   place: 'country' | 'province' | 'district' | 'neighbourhood';
 }
 
-const SAMPLE_LABEL = '□ 예시 자료';
+/** A line above the header that starts so marks a generated file. */
+export const SAMPLE_NOTICE = '□ 예시 자료';
 const NARROWING = [
   '면적',
   '금액선택',
@@ -40,6 +41,10 @@ const PLACES = [
   ['시군구', 'district'],
   ['시도', 'province'],
 ] as const;
+
+export function isSampleNotice(lines: readonly string[]): boolean {
+  return lines.some((line) => line.startsWith(SAMPLE_NOTICE));
+}
 
 /** Reads `면적 : 전체` as its name and value. */
 export function readCondition(
@@ -86,7 +91,7 @@ export function readNotice(cells: readonly string[]): Notice {
   );
   return {
     isPresent: namesPlace,
-    isSample: lines.some((line) => line.startsWith(SAMPLE_LABEL)),
+    isSample: isSampleNotice(lines),
     period: period === undefined ? null : readPeriod(period),
     kind: chosen.get('실거래구분') ?? null,
     place:

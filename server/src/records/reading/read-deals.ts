@@ -1,16 +1,21 @@
+import { isMarketDeal, type DealType } from '@villa/domain/deals';
 import type { Month } from '@villa/domain/months';
-import { RefusedFile, type Table } from '../../tables';
+import { RefusedFile, alreadyDecoded, type Table } from '../../tables';
 import { wholeMonth, type SourceMonth } from '../cover';
+import type { FeedItem } from '../feed-reply';
+import type { RowCounts } from '../report';
 import { ABSENT, dealTypeOfColumns, findColumns } from './columns';
 import { checkHousingType } from './housing-type';
 import { decodeBuildings } from './names';
-import { readNotice } from './notice';
+import { readNotice, type Notice } from './notice';
 import { RowReader } from './row-reader';
 import { monthsOfDownload } from './source-cover';
-import { Tally } from './tally';
+import { Tally, type RowProblem } from './tally';
 
-export interface Reading {
-  tally: Tally;
+/** One table, ready to store. It is plain data, so that a worker thread can send it. */
+export interface Reading extends RowCounts {
+  dealType: DealType;
+  problems: RowProblem[];
   months: SourceMonth[];
   isSample: boolean;
 }
@@ -20,24 +25,22 @@ const UNREADABLE_SHARE = 0.01;
 
 function checkReadable({ skipped, rowsRead, problems }: Tally): void {
   const { unreadable = 0 } = skipped;
+  const first = problems.find(({ reason }) => reason === 'unreadable');
   if (
-    unreadable <= Math.max(1, rowsRead * UNREADABLE_SHARE) &&
-    unreadable < Math.max(1, rowsRead)
+    !first ||
+    (unreadable < rowsRead &&
+      unreadable <= Math.max(1, rowsRead * UNREADABLE_SHARE))
   )
     return;
-  const first = problems.find(({ message }) =>
-    message.startsWith('cannot read'),
-  );
   throw new RefusedFile(
-    `${unreadable} of its ${rowsRead} rows cannot be read. Line ${first?.line}: ${first?.message}. Write numbers as 31500 or 62.44 and months as 202605, or download it again.`,
+    `${unreadable} of its ${rowsRead} rows cannot be read. Line ${first.line}: ${first.message}. Write numbers as 31500 or 62.44 and months as 202605, or download it again.`,
   );
 }
 
-/** Reads a table of deals up to `lastMonth`, or refuses it. A complete feed answer covers whole districts. */
-export function readDeals(
+function readTable(
   table: Table,
   lastMonth: Month,
-  origin: 'download' | 'feed',
+  monthsOf: (tally: Tally, notice: Notice, hasKinds: boolean) => SourceMonth[],
 ): Reading {
   const columns = findColumns(table.header);
   const notice = readNotice(table.notice);
@@ -46,12 +49,50 @@ export function readDeals(
   const reader = new RowReader(table, columns, lastMonth, tally);
   for (const row of table.rows) reader.add(row);
   checkReadable(tally);
-  decodeBuildings(tally.deals, table.decode);
-  const months =
-    origin === 'feed'
-      ? [...tally.months].map(([month, { districts }]) =>
-          wholeMonth(tally.dealType, month, districts),
-        )
-      : monthsOfDownload(tally, notice, columns.contractKind !== ABSENT);
-  return { tally, months, isSample: notice.isSample };
+  const { dealType, rowsRead, skipped, problems, deals } = tally;
+  decodeBuildings(deals, table.decode);
+  return {
+    dealType,
+    rowsRead,
+    stored: deals.length,
+    marketDeals: deals.reduce(
+      (count, { flags }) => count + Number(isMarketDeal(flags)),
+      0,
+    ),
+    skipped,
+    problems,
+    months: monthsOf(tally, notice, columns.contractKind !== ABSENT),
+    isSample: notice.isSample,
+  };
+}
+
+/** Reads the deals of a download up to `lastMonth`, or refuses it. */
+export function readDownload(table: Table, lastMonth: Month): Reading {
+  return readTable(table, lastMonth, monthsOfDownload);
+}
+
+/** The same for complete answers of the feed, whose tags serve as a header. */
+export function readFeedItems(
+  items: readonly FeedItem[],
+  lastMonth: Month,
+): Reading {
+  // A reply may leave out a tag that is blank.
+  const header = [...new Set([...items.flatMap(Object.keys), 'buildYear'])];
+  const rows = items.map((item, index) => ({
+    cells: header.map((tag) => item[tag] ?? ''),
+    line: index + 1,
+  }));
+  const asked = new Set(items.map((item) => item.sggCd));
+  return readTable(
+    { sheetName: '', notice: [], header, rows, decode: alreadyDecoded },
+    lastMonth,
+    ({ dealType, months }) =>
+      [...months].map(([month, { districts }]) => {
+        const source = wholeMonth(dealType, month, districts);
+        source.cover.perhapsPartial = [...districts.keys()].filter(
+          (code) => !asked.has(code),
+        );
+        return source;
+      }),
+  );
 }

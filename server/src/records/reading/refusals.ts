@@ -21,8 +21,14 @@ export function narrowed(condition: string): RefusedFile {
   );
 }
 
+export function sampleData(): RefusedFile {
+  return new RefusedFile(
+    `It holds generated sample data, which never mixes with real data. ${WHAT_TO_DOWNLOAD}`,
+  );
+}
+
 export function notRecognised(): RefusedFile {
   return new RefusedFile(
-    `It has no header row of a deal, station, school or place file. For deals: ${WHAT_TO_DOWNLOAD}`,
+    `It has no header row of a deal, station, school or place file. ${WHAT_TO_DOWNLOAD}`,
   );
 }

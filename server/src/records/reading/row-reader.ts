@@ -13,11 +13,12 @@ import {
   cellReaders,
   type CellReaders,
 } from './cell-readers';
-import { namesVillas } from './cells';
+import { KRW_PER_UNIT, namesVillas } from './cells';
 import { ABSENT, isDealHeader, type Columns, type Field } from './columns';
 import { otherTypeIn } from './housing-type';
 import { isPlainLot, readLot } from './names';
 import { readCondition } from './notice';
+import { plainDecimal, plainWhole } from './plain-numbers';
 import { otherHousing } from './refusals';
 import type { Tally } from './tally';
 
@@ -96,10 +97,11 @@ export class RowReader {
     const { read, columns, tally } = this;
     const { cells } = row;
     const isSale = tally.dealType === 'sale';
-    const price = read.amount(
-      at(cells, isSale ? columns.price : columns.deposit),
-    );
-    const areaM2 = read.area(at(cells, columns.area));
+    const priceCell = at(cells, isSale ? columns.price : columns.deposit);
+    const areaCell = at(cells, columns.area);
+    const price =
+      plainWhole(priceCell) * KRW_PER_UNIT || read.amount(priceCell);
+    const areaM2 = plainDecimal(areaCell) || read.area(areaCell);
     const floor = read.floor(at(cells, columns.floor));
     const builtYear = read.year(at(cells, columns.builtYear));
     const cancelledOn = read.cancellation(at(cells, columns.cancelledOn));

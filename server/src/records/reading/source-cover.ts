@@ -6,7 +6,7 @@ import {
   daysBetween,
   type Days,
 } from '../../statistics';
-import { CONTRACT_KINDS, type SourceMonth } from '../cover';
+import { CONTRACT_KINDS, wholeMonth, type SourceMonth } from '../cover';
 import type { Notice, Period } from './notice';
 import type { Tally } from './tally';
 
@@ -55,10 +55,14 @@ export function monthsOfDownload(
   return [...tally.months].map(([month, { days: daysWithRows, districts }]) => {
     const days = statedDays(month, notice.period) | daysWithRows;
     return {
-      dealType: tally.dealType,
-      month,
-      cover: { days, kinds, neighbourhoods },
-      districts,
+      ...wholeMonth(tally.dealType, month, districts),
+      cover: {
+        days,
+        kinds,
+        neighbourhoods,
+        perhapsPartial:
+          notice.place === 'district' ? [...districts.keys()] : [],
+      },
       askedAreas:
         days === allDays(month) ? [] : askedAreas(notice, districts.keys()),
     };

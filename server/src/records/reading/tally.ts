@@ -16,6 +16,7 @@ export type SkipReason =
 /** A row that the operator should look at. */
 export interface RowProblem {
   line: number;
+  reason: SkipReason;
   message: string;
 }
 
@@ -47,7 +48,7 @@ export class Tally {
   report(reason: SkipReason, line: number, message: string): void {
     this.skip(reason);
     if ((this.skipped[reason] ?? 0) <= PROBLEMS_LISTED)
-      this.problems.push({ line, message });
+      this.problems.push({ line, reason, message });
   }
 
   /** Any row widens the cover, even one that is then skipped. Returns the list for its deal. */

@@ -1,25 +1,29 @@
 import type { Deal } from '@villa/domain/deals';
 import { addMonths, koreanDay, type Month } from '@villa/domain/months';
-import type { MonthReceipt } from '../../statistics';
-import { CONTRACT_KINDS, contractKindOf, hasDay, type Cover } from '../cover';
+import type { Writer } from '../../db/store';
+import { readReceipt, writeReceipt, type MonthReceipt } from '../../statistics';
+import {
+  CONTRACT_KINDS,
+  contractKindOf,
+  hasDay,
+  type Cover,
+  type SourceMonth,
+} from '../cover';
+import type { Offer } from './offers';
 
 const REPORTS_DUE_MS = 31 * 24 * 60 * 60 * 1000;
 
 /** Deals may be reported 30 days late, so records obtained sooner after their month are incomplete. */
-export function isObtainedEarly(month: Month, now: Date): boolean {
+function isObtainedEarly(month: Month, now: Date): boolean {
   const nextMonthBegins = `${addMonths(month, 1)}-01`;
   return koreanDay(new Date(now.getTime() - REPORTS_DUE_MS)) < nextMonthBegins;
 }
 
-export function noteDays(
-  receipt: MonthReceipt,
-  areaCode: string,
-  cover: Cover,
-): void {
+function noteDays(receipt: MonthReceipt, areaCode: string, cover: Cover): void {
   receipt.days[areaCode] = (receipt.days[areaCode] ?? 0) | cover.days;
 }
 
-export function markEarly(
+function markEarly(
   receipt: MonthReceipt,
   districtCode: string,
   cover: Cover,
@@ -32,7 +36,7 @@ export function markEarly(
 }
 
 /** A mark stays on a kind of contract while deals on those days lie outside the cover. */
-export function clearEarly(
+function clearEarly(
   receipt: MonthReceipt,
   districtCode: string,
   cover: Cover,
@@ -49,4 +53,31 @@ export function clearEarly(
   );
   if (remaining?.some(Boolean)) receipt.early[districtCode] = remaining;
   else Reflect.deleteProperty(receipt.early, districtCode);
+}
+
+/** Notes which days the offers taken cover, and how early they were obtained. Returns whether that is news. */
+export async function receive(
+  tx: Writer,
+  source: SourceMonth,
+  taken: readonly Offer[],
+  now: Date,
+  force: boolean,
+): Promise<boolean> {
+  const { dealType, month, cover } = source;
+  const receipt = await readReceipt(tx, dealType, month);
+  const before = JSON.stringify(receipt);
+  // A source that brings no deal anywhere in the month is a copy of an earlier one, and keeps its date.
+  const isFresh = force || taken.some(({ bringsNew }) => bringsNew);
+  const isEarly = isObtainedEarly(month, now);
+  for (const area of source.askedAreas) noteDays(receipt, area, cover);
+  for (const { offered, outside, replacement } of taken) {
+    noteDays(receipt, offered.districtCode, cover);
+    if (isEarly && (isFresh || replacement))
+      markEarly(receipt, offered.districtCode, cover);
+    else if (!isEarly && isFresh)
+      clearEarly(receipt, offered.districtCode, cover, outside);
+  }
+  if (JSON.stringify(receipt) === before) return false;
+  await writeReceipt(tx, dealType, month, receipt);
+  return true;
 }

@@ -1,0 +1,67 @@
+import { on } from 'node:events';
+import { stat } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import { Worker } from 'node:worker_threads';
+import type { Month } from '@villa/domain/months';
+import { readFile, type FileReading } from './read-file';
+
+// Two readers keep the one thread that writes busy; more would only take memory.
+const WORKERS = 2;
+const FILES_AHEAD = 2 * WORKERS;
+const BYTES_WORTH_WORKERS = 8 * 1024 * 1024;
+const YOUNG_HEAP_MB = 24;
+// Only the build has a worker script.
+const IS_BUILT = import.meta.url.endsWith('.js');
+
+async function isWorthWorkers(files: readonly string[]): Promise<boolean> {
+  if (!IS_BUILT || files.length <= WORKERS || availableParallelism() < WORKERS)
+    return false;
+  const sizes = await Promise.all(
+    files.map((file) =>
+      stat(file).then(
+        ({ size }) => size,
+        () => 0,
+      ),
+    ),
+  );
+  return sizes.reduce((sum, size) => sum + size) > BYTES_WORTH_WORKERS;
+}
+
+async function* readInWorkers(
+  files: readonly string[],
+  lastMonth: Month,
+): AsyncGenerator<[string, FileReading]> {
+  const lanes = Array.from({ length: WORKERS }, () => {
+    const worker = new Worker(
+      new URL('read-files.worker.js', import.meta.url),
+      {
+        workerData: lastMonth,
+        resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
+      },
+    );
+    return { worker, replies: on(worker, 'message') };
+  });
+  const ask = (index: number): void => {
+    if (index < files.length)
+      lanes[index % WORKERS]?.worker.postMessage(files[index]);
+  };
+  try {
+    for (let index = 0; index < FILES_AHEAD; index++) ask(index);
+    for (const [index, file] of files.entries()) {
+      const reply = await lanes[index % WORKERS]?.replies.next();
+      ask(index + FILES_AHEAD);
+      yield [file, reply?.value[0] as FileReading];
+    }
+  } finally {
+    await Promise.all(lanes.map(({ worker }) => worker.terminate()));
+  }
+}
+
+/** Each file with its reading, in order. A large import reads a few files ahead while the caller stores. */
+export async function* readFiles(
+  files: readonly string[],
+  lastMonth: Month,
+): AsyncGenerator<[string, FileReading]> {
+  if (await isWorthWorkers(files)) yield* readInWorkers(files, lastMonth);
+  else for (const file of files) yield [file, await readFile(file, lastMonth)];
+}
