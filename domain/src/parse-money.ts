@@ -70,7 +70,8 @@ function parseKorean(text: string, saysWon: boolean): ParsedMoney {
 export function parseMoney(typed: string): ParsedMoney {
   const spaced = typed.normalize('NFKC').trim().toUpperCase();
   if (spaced === '') return { problem: 'empty' };
-  if (spaced.length > MAX_LENGTH) return { problem: 'unreadable' };
+  if (spaced.length > MAX_LENGTH || spaced.includes('-'))
+    return { problem: 'unreadable' };
 
   const compact = spaced.replace(/(\d) (?=\d{3}(\D|$))/g, '$1,');
   if (/\d\s+\d/.test(compact)) return { problem: 'ambiguous' };

@@ -6,7 +6,7 @@ import axios, {
 import { endSession, useSession } from '@/stores/session';
 import { API_URL } from './api-url';
 import { toFailure } from './failure';
-import { promptSignIn } from './sign-in-prompt';
+import { isAwaitingSignIn, promptSignIn } from './sign-in-prompt';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -42,7 +42,8 @@ async function signInAndResend(error: unknown): Promise<AxiosResponse> {
 
   if (!request.background && (await promptSignIn()))
     return api.request({ ...request, background: true });
-  if (request.headers.Authorization === bearer()) await endSession();
+  if (request.headers.Authorization === bearer() && !isAwaitingSignIn())
+    await endSession();
   throw failure;
 }
 

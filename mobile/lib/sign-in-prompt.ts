@@ -1,17 +1,28 @@
 import { router } from 'expo-router';
+import { create } from 'zustand';
 
-let waiting: ((signedIn: boolean) => void)[] = [];
+type Resume = (signedIn: boolean) => void;
+
+const useWaiting = create<Resume[]>()(() => []);
+
+export function isAwaitingSignIn(): boolean {
+  return useWaiting.getState().length > 0;
+}
+
+export function useAwaitingSignIn(): boolean {
+  return useWaiting(isAwaitingSignIn);
+}
 
 /** Opens Sign-in over the current screen, which stays mounted. Resolves once Sign-in has closed. */
 export function promptSignIn(): Promise<boolean> {
-  return new Promise((resolve) => {
-    waiting.push(resolve);
-    if (waiting.length === 1) router.push('/sign-in');
-  });
+  if (!isAwaitingSignIn()) router.push('/sign-in');
+  return new Promise((resume) =>
+    useWaiting.setState((waiting) => [...waiting, resume], true),
+  );
 }
 
 export function settleSignIn(signedIn: boolean): void {
-  const resolvers = waiting;
-  waiting = [];
-  for (const resolve of resolvers) resolve(signedIn);
+  const waiting = useWaiting.getState();
+  useWaiting.setState([], true);
+  for (const resume of waiting) resume(signedIn);
 }

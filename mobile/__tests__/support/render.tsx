@@ -2,6 +2,10 @@ import '@/lib/i18n';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render, renderHook } from '@testing-library/react-native';
 
+const clients = [];
+// A query with a gcTime of its own would keep jest from exiting.
+afterAll(() => clients.forEach((client) => client.clear()));
+
 function providers() {
   const client = new QueryClient({
     defaultOptions: {
@@ -9,6 +13,7 @@ function providers() {
       mutations: { gcTime: Infinity, networkMode: 'always' },
     },
   });
+  clients.push(client);
   return function Providers({ children }) {
     return (
       <QueryClientProvider client={client}>{children}</QueryClientProvider>

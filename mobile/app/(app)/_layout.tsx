@@ -13,14 +13,15 @@ export default function DrawerLayout(): ReactElement {
   const { colors } = useTheme();
   const wide = useWideScreen();
 
-  // A closed drawer is empty, so that its rows take no keyboard or screen-reader focus.
   const menu = ({
     state,
     navigation,
-  }: DrawerContentComponentProps): ReactElement | null =>
-    wide || getDrawerStatusFromState(state) === 'open' ? (
-      <DrawerMenu onClose={() => navigation.closeDrawer()} />
-    ) : null;
+  }: DrawerContentComponentProps): ReactElement => (
+    <DrawerMenu
+      isOpen={wide || getDrawerStatusFromState(state) === 'open'}
+      onClose={() => navigation.closeDrawer()}
+    />
+  );
 
   return (
     <Drawer

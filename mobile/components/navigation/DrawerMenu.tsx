@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { makeStyles } from '@/hooks/useTheme';
 import { useUser } from '@/stores/session';
@@ -50,12 +51,26 @@ const useStyles = makeStyles(({ colors }) => ({
   switches: { padding: 20, borderTopWidth: 1, borderColor: colors.border },
 }));
 
-export function DrawerMenu({ onClose }: { onClose: () => void }): ReactElement {
+interface DrawerMenuProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+const SLIDE_MS = 400;
+
+export function DrawerMenu({
+  isOpen,
+  onClose,
+}: DrawerMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useUser();
   const requireSignIn = useRequireSignIn();
   const paddingBottom = useBottomInset();
+  const wasOpen = useDebounced(isOpen, SLIDE_MS);
+  // Once it has slid away it is empty, so that its rows take no keyboard or screen-reader focus.
+  if (!isOpen && !wasOpen) return null;
+
   const rows = ROWS.filter(
     ({ audience }) => audience !== 'moderator' || user?.role === 'moderator',
   );

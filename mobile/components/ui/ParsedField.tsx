@@ -32,6 +32,12 @@ export function ParsedField({
   const read = (text: string): number | null =>
     text.trim() === '' ? null : parse(text);
   const printed = value === null || Number.isNaN(value) ? '' : print(value);
+  const [seen, setSeen] = useState(value);
+  // A value that the form sets, as on a reset, wins over the text being typed.
+  if (!Object.is(seen, value)) {
+    setSeen(value);
+    if (!Object.is(read(typed), value)) setEditing(false);
+  }
   const text = editing || Object.is(read(typed), value) ? typed : printed;
   const unreadable = Number.isNaN(read(text)) && (!editing || Boolean(error));
 

@@ -4,6 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
+import { useAwaitingSignIn } from '@/lib/sign-in-prompt';
 import { IconButton } from './IconButton';
 import { KeyboardSafe } from './KeyboardSafe';
 import { Row } from './Layout';
@@ -39,7 +40,7 @@ const useStyles = makeStyles(({ colors }) => ({
   footer: { padding: space.lg, paddingTop: space.md, gap: space.sm },
 }));
 
-/** A modal that rises from the bottom. It covers Sign-in too, so close it before a guarded action. */
+/** A modal that rises from the bottom. It steps aside for Sign-in, so keep its form's state in the parent. */
 export function Sheet({
   visible,
   title,
@@ -51,7 +52,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  const signingIn = useAwaitingSignIn();
+  if (!visible || signingIn) return null;
   return (
     <Modal
       transparent

@@ -10,7 +10,7 @@ import type {
   ListingsResponse,
 } from '@villa/domain/api/listings';
 import type { BoundingBox } from '@villa/domain/distance';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { QueryLike } from '@/components/ui/OfflineNotice';
 import { getJson } from '@/lib/api';
 import { bboxParam, partInKorea } from '@/utils/map-area';
@@ -75,17 +75,18 @@ export function useMapLayers(
   });
 
   const loaded = live.isPlaceholderData ? undefined : live.data;
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (loaded && !hasLoaded) setHasLoaded(true);
   useEffect(() => {
     if (loaded) client.setQueryData(LAST_VIEW_KEY, loaded);
   }, [client, loaded]);
 
-  const shown = live.error ? last : live;
+  const shown = live.error && !loaded ? last : live;
   return {
     data: shown.data,
     dataUpdatedAt: shown.dataUpdatedAt,
     error: live.error,
     refetch: live.refetch,
-    fallbackArea:
-      live.error && !last.isFetchedAfterMount ? last.data?.area : undefined,
+    fallbackArea: live.error && !hasLoaded ? last.data?.area : undefined,
   };
 }
