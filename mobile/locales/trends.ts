@@ -33,9 +33,9 @@ export const en = {
   },
   range: {
     label: 'Month range',
-    '1y': '1 yr',
-    '3y': '3 yrs',
-    '5y': '5 yrs',
+    '1y': '1Y',
+    '3y': '3Y',
+    '5y': '5Y',
     all: 'All',
     custom: 'Choose months',
     end: 'End to set',
@@ -49,24 +49,29 @@ export const en = {
     apply_other: 'Show {{count}} months',
   },
   sentence: {
-    leader: '{{name}} had the most {{noun}} ({{amount}}).',
+    leader: '{{name}} had the most {{noun}} ({{amount}}), {{share}} of all.',
     leaderUp:
       '{{name}} had the most {{noun}} ({{amount}}), up {{change}} on the period before.',
     leaderDown:
       '{{name}} had the most {{noun}} ({{amount}}), down {{change}} on the period before.',
     tie: '{{name}} and {{others}} more tie for the most {{noun}}, at {{amount}} each.',
-    band: '{{share}} of {{noun}} were in the band “{{name}}”.',
+    band: 'Homes of {{name}} made up {{share}} of {{noun}}.',
     bandHeld:
-      '{{share}} of {{noun}} were in the band “{{name}}”, up {{points}} points on the period before.',
+      'Homes of {{name}} made up {{share}} of {{noun}}, up {{points}} points on the period before.',
     bandShift:
-      '{{share}} of {{noun}} were in the band “{{name}}”, and “{{gainer}}” gained most, {{points}} points.',
+      'Homes of {{name}} made up {{share}} of {{noun}}, and the share of {{gainer}} grew most, by {{points}} points.',
     f: 'Women made up {{share}} of the people counted.',
     m: 'Men made up {{share}} of the people counted.',
     unstated: '{{share}} of the people counted did not state a gender.',
   },
   stat: {
-    total: { sale: 'All sales', jeonse: 'All leases', interest: 'People' },
+    total: {
+      sale: 'All sales',
+      jeonse: 'All leases',
+      interest: 'People, summed',
+    },
     change: 'Change',
+    average: 'Per month',
     peak: 'Busiest month',
   },
   ranking: {
@@ -85,7 +90,8 @@ export const en = {
   },
   history: {
     title: 'Month by month',
-    hint: 'Tick up to {{most}} rows above to compare them',
+    hint: 'Tick up to {{most}} rows to compare',
+    averaged: 'Bold lines are 12-month averages',
     month: 'Month',
     provisional: 'Incomplete',
     missing: 'Not loaded',
@@ -190,7 +196,8 @@ export const ko: Translation<typeof en> = {
     apply_other: '{{count}}개월 보기',
   },
   sentence: {
-    leader: '{{subject}} {{noun}} {{amount}}으로 가장 많았습니다.',
+    leader:
+      '{{subject}} {{noun}} {{amount}}으로 가장 많았고, 전체의 {{share}}를 차지했습니다.',
     leaderUp:
       '{{subject}} {{noun}} {{amount}}으로 가장 많았고, 직전 기간보다 {{change}} 늘었습니다.',
     leaderDown:
@@ -206,8 +213,9 @@ export const ko: Translation<typeof en> = {
     unstated: '집계된 관심의 {{share}}는 성별을 입력하지 않은 회원이었습니다.',
   },
   stat: {
-    total: { sale: '전체 매매', jeonse: '전체 전세', interest: '전체 관심' },
+    total: { sale: '전체 매매', jeonse: '전체 전세', interest: '관심 연인원' },
     change: '직전 기간 대비',
+    average: '월평균',
     peak: '가장 많은 달',
   },
   ranking: {
@@ -227,8 +235,9 @@ export const ko: Translation<typeof en> = {
   history: {
     title: '월별 추이',
     hint: '위 목록에서 {{most}}개까지 골라 비교하세요',
+    averaged: '굵은 선은 12개월 평균입니다',
     month: '월',
-    provisional: '집계 중',
+    provisional: '잠정',
     missing: '자료 없음',
   },
   mix: { title: '비중 변화', hint: '달마다 각 구간이 차지한 비중' },

@@ -1,61 +1,17 @@
 import type { TrendsResponse } from '@villa/domain/api/trends';
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
 import { countAxis } from '@/components/charts/axes';
-import {
-  dotsPath,
-  linePaths,
-  loneHeights,
-  type Heights,
-} from '@/components/charts/paths';
-import { slotWidth, type Plot } from '@/components/charts/plot';
 import { Card } from '@/components/ui/Card';
 import { useWords } from '@/hooks/trends/useWords';
-import { useTheme } from '@/hooks/useTheme';
 import type { TrendRow } from '@/utils/trends/rows';
 import { MOST_CHARTED } from '@/utils/trends/selection';
 import { amountText } from '@/utils/trends/wording';
+import { HistoryLine } from './HistoryLine';
 import { MonthChart } from './MonthChart';
 import type { ChartedRow } from './MonthReader';
 
-// Points per month under which dots would touch, and a full-weight line would smear.
-const ROOM_FOR_DOTS = 14;
-const ROOM_FOR_FULL_LINE = 4;
-
-interface HistoryLineProps {
-  plot: Plot;
-  heights: Heights;
-  marked: boolean[];
-  colour: string;
-}
-
-function HistoryLine({
-  plot,
-  heights,
-  marked,
-  colour,
-}: HistoryLineProps): ReactElement {
-  const { colors } = useTheme();
-  const room = slotWidth(plot);
-  const { solid, dashed } = linePaths(plot, heights, marked);
-  const dots = room >= ROOM_FOR_DOTS ? heights : loneHeights(heights);
-  return (
-    <G
-      fill="none"
-      stroke={colour}
-      strokeWidth={room >= ROOM_FOR_FULL_LINE ? 2.25 : 1.5}
-      strokeLinejoin="round"
-    >
-      <Path testID="history-line" d={solid} />
-      <Path d={dashed} strokeDasharray="4 3" />
-      <Path
-        d={dotsPath(plot, dots, 2.75)}
-        fill={colors.card}
-        strokeWidth={1.75}
-      />
-    </G>
-  );
-}
+// Beyond three years the months are a thicket, so the eye is given an average to follow.
+const MOST_PLAIN_MONTHS = 36;
 
 export function HistoryCard({
   trends,
@@ -66,16 +22,25 @@ export function HistoryCard({
 }): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const charted = rows.map(({ key, fullName, colour, values }): ChartedRow => ({
-    key,
-    name: fullName,
-    colour,
-    levels: values,
-    textAt: (index) => {
-      const value = values[index] ?? null;
-      return value === null ? '–' : amountText(words, trends.measure, value);
-    },
-  }));
+  const charted = rows.map(
+    ({ key, fullName, paint: colour, values }): ChartedRow => ({
+      key,
+      name: fullName,
+      colour,
+      levels: values,
+      textAt: (index) => {
+        const value = values[index] ?? null;
+        return value === null ? '–' : amountText(words, trends.measure, value);
+      },
+    }),
+  );
+  const averaged = trends.months.length > MOST_PLAIN_MONTHS;
+  const hint =
+    trends.series.length > 1
+      ? t('trends.history.hint', {
+          most: Math.min(MOST_CHARTED, trends.series.length),
+        })
+      : undefined;
   const highest = Math.max(
     0,
     ...rows.flatMap(({ values }) => values.map((value) => value ?? 0)),
@@ -85,13 +50,7 @@ export function HistoryCard({
     <Card
       testID="trends-history"
       title={t('trends.history.title')}
-      subtitle={
-        trends.series.length > 1
-          ? t('trends.history.hint', {
-              most: Math.min(MOST_CHARTED, trends.series.length),
-            })
-          : undefined
-      }
+      subtitle={averaged ? t('trends.history.averaged') : hint}
     >
       <MonthChart
         dots
@@ -109,6 +68,7 @@ export function HistoryCard({
                 heights={heights[position] ?? []}
                 marked={trends.provisional}
                 colour={colour}
+                averaged={averaged}
               />
             ))
             // The largest row is drawn last, on top.

@@ -11,6 +11,7 @@ import {
 import { slotWidth, type Plot } from '@/components/charts/plot';
 import { Card } from '@/components/ui/Card';
 import { useWords } from '@/hooks/trends/useWords';
+import { useTheme } from '@/hooks/useTheme';
 import { percentOf, stackedShares } from '@/utils/trends/figures';
 import type { TrendRow } from '@/utils/trends/rows';
 import { MonthChart } from './MonthChart';
@@ -28,27 +29,15 @@ interface LayerProps {
   plot: Plot;
   tops: Heights;
   bottoms: Heights;
-  marked: boolean[];
   colour: string;
 }
 
-function Layer({
-  plot,
-  tops,
-  bottoms,
-  marked,
-  colour,
-}: LayerProps): ReactElement {
-  const settled = tops.map((top, index) => (marked[index] ? null : top));
-  const unsettled = tops.map((top, index) => (marked[index] ? top : null));
+function Layer({ plot, tops, bottoms, colour }: LayerProps): ReactElement {
   const joined = slotWidth(plot) < ROOM_FOR_BARS;
   return (
     <G testID="mix-layer" fill={colour}>
-      {joined && <Path d={bandPath(plot, bottoms, settled)} />}
-      <Path
-        d={barsPath(plot, joined ? loneHeights(settled) : settled, bottoms)}
-      />
-      <Path d={barsPath(plot, unsettled, bottoms)} opacity={0.5} />
+      {joined && <Path d={bandPath(plot, bottoms, tops)} />}
+      <Path d={barsPath(plot, joined ? loneHeights(tops) : tops, bottoms)} />
     </G>
   );
 }
@@ -61,10 +50,11 @@ export function MixCard({
   rows: TrendRow[];
 }): ReactElement {
   const { t, format } = useWords();
+  const { colors } = useTheme();
   const { overall, provisional } = trends;
   const stacked = stackedShares(rows, overall);
   const bands = rows.map(
-    ({ key, name, colour, values }, position): ChartedRow => ({
+    ({ key, name, paint: colour, values }, position): ChartedRow => ({
       key,
       name,
       colour,
@@ -90,21 +80,31 @@ export function MixCard({
         rows={bands}
         axis={PERCENT_AXIS}
         tickLabel={(tick) => format.percent(tick, 0)}
-        draw={(plot, heights) =>
-          bands.map(({ key, colour }, position) => (
-            <Layer
-              key={key}
-              plot={plot}
-              tops={heights[position] ?? []}
-              bottoms={
-                heights[position - 1] ??
-                provisional.map(() => plot.top + plot.height)
-              }
-              marked={provisional}
-              colour={colour}
+        draw={(plot, heights) => (
+          <>
+            {bands.map(({ key, colour }, position) => (
+              <Layer
+                key={key}
+                plot={plot}
+                tops={heights[position] ?? []}
+                bottoms={
+                  heights[position - 1] ??
+                  provisional.map(() => plot.top + plot.height)
+                }
+                colour={colour}
+              />
+            ))}
+            <Path
+              d={barsPath(
+                plot,
+                provisional.map((marked) => (marked ? plot.top : null)),
+                plot.top + plot.height,
+              )}
+              fill={colors.card}
+              opacity={0.5}
             />
-          ))
-        }
+          </>
+        )}
       />
     </Card>
   );

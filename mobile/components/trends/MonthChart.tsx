@@ -60,7 +60,7 @@ export function MonthChart({
       }
     >
       <MonthReader
-        key={`${trends.from} ${trends.to}`}
+        key={`${months[0]} ${months.length}`}
         {...{ label, trends, rows, plot }}
         dotHeights={dots ? heights : []}
         height={HEIGHT}
@@ -73,9 +73,11 @@ export function MonthChart({
               labels={labels}
               months={months}
             />
-            <Svg aria-hidden width={width} height={HEIGHT}>
-              {draw(plot, heights)}
-            </Svg>
+            <View>
+              <Svg aria-hidden width={width} height={HEIGHT}>
+                {draw(plot, heights)}
+              </Svg>
+            </View>
           </>
         )}
       </MonthReader>

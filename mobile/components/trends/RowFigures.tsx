@@ -9,6 +9,7 @@ import { useWords } from '@/hooks/trends/useWords';
 import { changePercent, isThinChange, percentOf } from '@/utils/trends/figures';
 import type { TrendRow } from '@/utils/trends/rows';
 import { amountText } from '@/utils/trends/wording';
+import { LineBadge } from './LineBadge';
 import { RankedBar } from './RankedBar';
 
 export interface RowProps {
@@ -29,7 +30,10 @@ export function RowFigures({ trends, row, longest }: RowProps): ReactElement {
   return (
     <Column fill gap="xs">
       <Row>
-        <Row fill gap="none">
+        <Row fill gap="xs">
+          {row.badge && row.colour && (
+            <LineBadge badge={row.badge} colour={row.colour} />
+          )}
           <Text bold style={styles.name}>
             {row.name}
           </Text>
@@ -43,7 +47,7 @@ export function RowFigures({ trends, row, longest }: RowProps): ReactElement {
             : amountText(words, trends.measure, row.total)}
         </Text>
       </Row>
-      <RankedBar percent={percentOf(row.total, longest)} colour={row.colour} />
+      <RankedBar percent={percentOf(row.total, longest)} colour={row.paint} />
       <Row spread>
         <Text variant="caption" color="secondary" style={styles.name}>
           {withheld

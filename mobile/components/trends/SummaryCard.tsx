@@ -7,7 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useWords } from '@/hooks/trends/useWords';
 import { makeStyles } from '@/hooks/useTheme';
-import { changePercent, isThinChange, largestBy } from '@/utils/trends/figures';
+import {
+  averageOf,
+  changePercent,
+  isThinChange,
+  largestBy,
+} from '@/utils/trends/figures';
 import { openingSentence } from '@/utils/trends/sentence';
 import { amountText } from '@/utils/trends/wording';
 
@@ -46,6 +51,7 @@ export function SummaryCard({
   const { t, format } = words;
   const styles = useStyles();
   const { overall, measure, months } = trends;
+  const change = changePercent(overall);
   const busiest =
     largestBy(
       [...months.entries()],
@@ -59,13 +65,21 @@ export function SummaryCard({
         <Stat label={t(`trends.stat.total.${measure}`)}>
           <Text bold>{amountText(words, measure, overall.total)}</Text>
         </Stat>
-        <Stat label={t('trends.stat.change')}>
-          <ChangeLabel
-            variant="body"
-            percent={changePercent(overall)}
-            muted={isThinChange(overall)}
-          />
-        </Stat>
+        {change === null ? (
+          <Stat label={t('trends.stat.average')}>
+            <Text bold>
+              {amountText(words, measure, averageOf(overall.values) ?? 0)}
+            </Text>
+          </Stat>
+        ) : (
+          <Stat label={t('trends.stat.change')}>
+            <ChangeLabel
+              variant="body"
+              percent={change}
+              muted={isThinChange(overall)}
+            />
+          </Stat>
+        )}
         <Stat label={t('trends.stat.peak')}>
           <Text bold>{format.month(busiest)}</Text>
         </Stat>

@@ -56,6 +56,7 @@ export function TrendsFilters({
         </Column>
         <IconButton
           icon={preset ? 'calendar-outline' : 'calendar'}
+          variant={preset ? 'filled' : 'floating'}
           color="brandText"
           label={t('trends.range.custom')}
           onPress={() => setChoosing(true)}

@@ -18,7 +18,7 @@ export function CoverageNotice({
   const { t, format } = useWords();
   const { measure, firstMonth, overall, missingProvinces } = trends;
   if (measure === 'interest')
-    return firstMonth ? (
+    return firstMonth && firstMonth > trends.from ? (
       <Notice
         text={t('trends.note.begins', { month: format.month(firstMonth) })}
       />
@@ -44,13 +44,18 @@ export function MethodNotes({
 }: {
   trends: TrendsResponse;
 }): ReactElement {
-  const { t } = useWords();
+  const { t, format } = useWords();
+  const { firstMonth, from } = trends;
   const isSample = useIsSample();
   const isInterest = trends.measure === 'interest';
   const notes = [
     trends.provisional.includes(true) && t('trends.note.marked'),
     trends.dimension === 'line' && t('trends.note.line'),
     isInterest && t('trends.note.interest'),
+    isInterest &&
+      firstMonth &&
+      firstMonth <= from &&
+      t('trends.note.begins', { month: format.month(firstMonth) }),
     isSample
       ? t('trends.note.sampleSource')
       : !isInterest && t('trends.note.source'),

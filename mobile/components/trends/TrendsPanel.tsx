@@ -4,7 +4,7 @@ import type { ChangeView } from '@/hooks/trends/useTrendsView';
 import { useWords } from '@/hooks/trends/useWords';
 import { useTheme } from '@/hooks/useTheme';
 import { emptinessOf } from '@/utils/trends/emptiness';
-import { isBandDimension } from '@/utils/trends/figures';
+import { fromFirstMonth, isBandDimension } from '@/utils/trends/figures';
 import { trendRows } from '@/utils/trends/rows';
 import { chartedKeys, toggled } from '@/utils/trends/selection';
 import type { TrendsView } from '@/utils/trends/view';
@@ -22,12 +22,13 @@ interface TrendsPanelProps {
 }
 
 export function TrendsPanel({
-  trends,
+  trends: answer,
   view,
   change,
 }: TrendsPanelProps): ReactElement {
   const words = useWords();
   const theme = useTheme();
+  const trends = fromFirstMonth(answer);
   const emptiness = emptinessOf(trends);
   if (emptiness)
     return <EmptyPanel cause={emptiness} view={view} change={change} />;

@@ -1,4 +1,8 @@
-import type { TrendCounts, TrendDimension } from '@villa/domain/api/trends';
+import type {
+  TrendCounts,
+  TrendDimension,
+  TrendsResponse,
+} from '@villa/domain/api/trends';
 
 /** A change from fewer than this says little, and is greyed. */
 const THIN_BASE = 20;
@@ -42,6 +46,43 @@ export function largestBy<Item>(
   sizeOf: (item: Item) => number,
 ): Item | undefined {
   return [...items].sort((a, b) => sizeOf(b) - sizeOf(a))[0];
+}
+
+export function averageOf(values: readonly (number | null)[]): number | null {
+  const known = values.filter((value) => value !== null);
+  return known.length > 0
+    ? known.reduce((sum, value) => sum + value) / known.length
+    : null;
+}
+
+/** Each month as the average of the year around it. Gaps and marked months stay out of it, and stay gaps. */
+export function yearAverages(
+  values: readonly (number | null)[],
+  marked: readonly boolean[],
+): (number | null)[] {
+  const settled = values.map((value, index) => (marked[index] ? null : value));
+  return settled.map((value, index) =>
+    value === null
+      ? null
+      : averageOf(settled.slice(Math.max(0, index - 6), index + 6)),
+  );
+}
+
+/** Interest has no history before the app had users, so its chart starts where it does. */
+export function fromFirstMonth(trends: TrendsResponse): TrendsResponse {
+  const start = trends.months.indexOf(trends.firstMonth ?? '');
+  if (trends.measure !== 'interest' || start <= 0) return trends;
+  const cut = <Counts extends TrendCounts>(counts: Counts): Counts => ({
+    ...counts,
+    values: counts.values.slice(start),
+  });
+  return {
+    ...trends,
+    months: trends.months.slice(start),
+    provisional: trends.provisional.slice(start),
+    overall: cut(trends.overall),
+    series: trends.series.map(cut),
+  };
 }
 
 export function lastIndexWithValue(values: readonly (number | null)[]): number {

@@ -2,13 +2,15 @@ import type { TrendSeries, TrendsResponse } from '@villa/domain/api/trends';
 import { bandColours } from '@/constants/band-colours';
 import type { Theme } from '@/constants/theme';
 import { isBandDimension, percentOf } from './figures';
+import { lineColourIn } from './line-colours';
 import { rowName, type RowName, type Words } from './wording';
 
 export interface TrendRow extends TrendSeries, RowName {
   /** Equal totals share a rank. */
   rank: number;
   share: number;
-  colour: string;
+  /** Of its bar and its line in the charts. */
+  paint: string;
   charted: boolean;
 }
 
@@ -35,8 +37,8 @@ export function trendRows(
     ...rowName(words, trends, row),
     rank: trends.series.filter(({ total }) => total > row.total).length + 1,
     share: percentOf(row.total, trends.overall.total),
-    colour:
-      row.colour ??
+    paint:
+      (row.colour && lineColourIn(theme, row.colour)) ??
       colourOf(theme, trends, position, charted.indexOf(row.key)) ??
       theme.colors.inputBorder,
     charted: charted.includes(row.key),

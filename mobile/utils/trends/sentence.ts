@@ -1,6 +1,5 @@
 import { GENDERS } from '@villa/domain/api/accounts';
 import type { TrendSeries, TrendsResponse } from '@villa/domain/api/trends';
-import { regionLabel } from '@villa/domain/regions';
 import { josa } from 'es-hangul';
 import {
   changePercent,
@@ -10,7 +9,7 @@ import {
   percentOf,
   shareGain,
 } from './figures';
-import { amountText, rowName, type Words } from './wording';
+import { addressOf, amountText, rowName, type Words } from './wording';
 
 /** Anything less would read as 0.0. */
 const SMALLEST_MOVE = 0.05;
@@ -19,10 +18,13 @@ function leaderSentence(
   words: Words,
   trends: TrendsResponse,
   leader: TrendSeries,
+  share: string,
 ): string {
   const { t, format } = words;
   const own = rowName(words, trends, leader);
-  const name = own.within ? regionLabel(leader.key, format.language) : own.name;
+  const name = own.within
+    ? addressOf([own.within, own.name], format.language)
+    : own.name;
   const change = isThinChange(leader) ? 0 : (changePercent(leader) ?? 0);
   const others =
     trends.series.filter(({ total }) => total === leader.total).length - 1;
@@ -30,6 +32,7 @@ function leaderSentence(
     name,
     subject: josa(name, '이/가'),
     others,
+    share,
     noun: t(`trends.noun.${trends.measure}`),
     amount: amountText(words, trends.measure, leader.total),
     change: format.percent(Math.abs(change)),
@@ -50,6 +53,10 @@ function bandSentence(
   share: string,
 ): string {
   const { t } = words;
+  const midSentence = (band: TrendSeries): string =>
+    rowName(words, trends, band).name.replace(/^[A-Z]/, (initial) =>
+      initial.toLowerCase(),
+    );
   const gainer =
     largestBy(trends.series, (band) => shareGain(band, trends.overall)) ??
     leader;
@@ -59,8 +66,8 @@ function bandSentence(
   const values = {
     share,
     noun: t(`trends.noun.${trends.measure}`),
-    name: rowName(words, trends, leader).name,
-    gainer: rowName(words, trends, gainer).name,
+    name: midSentence(leader),
+    gainer: midSentence(gainer),
     points: gain.toFixed(1),
   };
   if (gain < SMALLEST_MOVE) return t('trends.sentence.band', values);
@@ -83,5 +90,5 @@ export function openingSentence(words: Words, trends: TrendsResponse): string {
   if (gender) return words.t(`trends.sentence.${gender}`, { share });
   return isBandDimension(trends.dimension)
     ? bandSentence(words, trends, leader, share)
-    : leaderSentence(words, trends, leader);
+    : leaderSentence(words, trends, leader, share);
 }

@@ -11,10 +11,11 @@ import {
   PRICE_BANDS,
   PRICE_BAND_EDGES,
 } from '@villa/domain/bands';
-import { findRegion } from '@villa/domain/regions';
+import type { Language } from '@villa/domain/money';
+import { ancestorsOf } from '@villa/domain/regions';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/utils/format';
-import { distinctName, ownName, parentsLabel } from '@/utils/region-names';
+import { distinctName, ownName } from '@/utils/region-names';
 import type { MonthRange } from './view';
 
 export interface Words {
@@ -70,15 +71,23 @@ function areaBandName({ t, format }: Words, key: string): string {
   });
 }
 
+/** Korean writes an address from the widest place down, and English from the narrowest up. */
+export function addressOf(names: string[], language: Language): string {
+  return language === 'ko' ? names.join(' ') : [...names].reverse().join(', ');
+}
+
 function regionRowName(
   { format: { language } }: Words,
   { regionCode, series }: TrendsResponse,
   code: string,
 ): RowName {
-  const isDirectlyInside = findRegion(code)?.parentCode === regionCode;
+  const above = ancestorsOf(code).map((region) => region.code);
+  const between = above
+    .slice(above.indexOf(regionCode ?? '') + 1)
+    .map((each) => ownName(each, language));
   return {
     name: ownName(code, language),
-    within: isDirectlyInside ? undefined : parentsLabel(code, language),
+    within: addressOf(between, language) || undefined,
     fullName: distinctName(
       code,
       series.map(({ key }) => key),

@@ -11,8 +11,9 @@ import type { MeasureFigures } from './measure-figures';
 import type { MonthState } from './period';
 import { COUNTRY } from './scopes';
 
-// A district that usually has this many deals a month does not have none by chance.
+// A place that usually has this many deals a month, or this share of the country's, is missed when absent.
 const NOTICEABLE_DEALS = 20;
+const NOTICEABLE_SHARE = 0.01;
 
 /** One deal type's counts, and how far each month of them can be trusted. */
 export class DealFigures implements MeasureFigures {
@@ -20,7 +21,7 @@ export class DealFigures implements MeasureFigures {
   readonly months: readonly Month[];
   /** An operator may load only some provinces. A month is judged against those. */
   private readonly provinces: string[];
-  private readonly usualDeals = new Map<string, Map<string, number>>();
+  private readonly usualDeals = new Map<string, number>();
   private readonly states = new Map<string, Map<Month, MonthState>>();
 
   constructor(
@@ -34,13 +35,13 @@ export class DealFigures implements MeasureFigures {
     );
     for (const province of this.provinces) {
       const months = coverage.months(dealType, province).length;
-      const districts = [...cube.rows('region', province)];
-      this.usualDeals.set(
-        province,
-        new Map(
-          districts.map(([code, counts]) => [code, totalOf(counts) / months]),
-        ),
-      );
+      for (const [district, counts] of cube.rows('region', province)) {
+        for (const scope of [COUNTRY, province, district])
+          this.usualDeals.set(
+            scope,
+            this.usualIn(scope) + totalOf(counts) / months,
+          );
+      }
     }
   }
 
@@ -66,11 +67,9 @@ export class DealFigures implements MeasureFigures {
   private judge(scope: string, month: Month): MonthState {
     const { coverage, dealType } = this;
     if (scope === COUNTRY)
-      return this.provinces.every(
-        (code) => this.stateOf(code, month) === 'settled',
-      )
-        ? 'settled'
-        : 'marked';
+      return this.provinces.some((code) => this.unsettlesCountry(code, month))
+        ? 'marked'
+        : 'settled';
     if (!coverage.isLoaded(dealType, month, scope)) return 'missing';
     if (coverage.isProvisional(dealType, month, scope)) return 'marked';
     const isOwnDistrictLoaded =
@@ -81,6 +80,21 @@ export class DealFigures implements MeasureFigures {
       : 'settled';
   }
 
+  /** A tiny province with no rows in a month more likely had no deals than no file. */
+  private unsettlesCountry(province: string, month: Month): boolean {
+    const state = this.stateOf(province, month);
+    if (state !== 'missing') return state === 'marked';
+    return (
+      this.usualIn(province) >=
+      Math.min(NOTICEABLE_DEALS, NOTICEABLE_SHARE * this.usualIn(COUNTRY))
+    );
+  }
+
+  /** The deals of an average loaded month. */
+  private usualIn(scope: string): number {
+    return this.usualDeals.get(scope) ?? 0;
+  }
+
   private hasRows(districtCode: string, month: Month): boolean {
     return this.coverage.shareLoaded(this.dealType, month, districtCode) > 0;
   }
@@ -88,9 +102,9 @@ export class DealFigures implements MeasureFigures {
   /** One district's download loads its province's month, which would then read as a crash. */
   private lacksMostDeals(province: string, month: Month): boolean {
     let [present, absent] = [0, 0];
-    for (const [code, usual] of this.usualDeals.get(province) ?? []) {
-      if (this.hasRows(code, month)) present += usual;
-      else absent += usual;
+    for (const code of this.cube.rows('region', province).keys()) {
+      if (this.hasRows(code, month)) present += this.usualIn(code);
+      else absent += this.usualIn(code);
     }
     return absent > present && absent >= NOTICEABLE_DEALS;
   }

@@ -265,6 +265,17 @@ describe('months that cannot be trusted', () => {
     expect(busan.overall.values).toEqual([1, null]);
   });
 
+  it('does not mark the country for a tiny province that had no deals', async () => {
+    await load(
+      dealsIn(HWAGOK, '2024-04', 200),
+      dealsIn('36110-조치원읍', '2024-04', 1),
+      dealsIn(HWAGOK, '2024-05', 200),
+    );
+    expect(
+      (await getTrends(server, { dimension: 'region', last: 2 })).provisional,
+    ).toEqual([false, false]);
+  });
+
   it('marks a province in a month that holds only one of its districts', async () => {
     await load(
       dealsIn(HWAGOK, '2024-04', 90),

@@ -1,0 +1,132 @@
+import { beforeAll, expect, it } from 'vitest';
+import { importDeals } from '../server/src/testing/deals';
+import { describeApp } from './support/app';
+import { expectAccessible, expectText } from './support/checks';
+import { setApiReachable } from './support/phone';
+import { choose, loadTrends } from './support/trends';
+
+describeApp('Trends ranges, links and faults', (app) => {
+  beforeAll(() => loadTrends(app.server));
+
+  it('stops the range picker of the subway panel at 2014-07', async () => {
+    const page = await app.open('/trends');
+    await choose(page, 'Subway');
+    await expectText(page, 'Seoul Line 5');
+    await page.getByRole('button', { name: 'Choose months' }).click();
+    await choose(page, /^Jan 2023/);
+    const earlier = page.getByRole('button', { name: 'Previous year' });
+    for (let year = 2023; year > 2014; year--) await earlier.click();
+
+    expect(await earlier.isDisabled()).toBe(true);
+    expect(
+      await page.getByRole('radio', { name: 'Jun 2014' }).isDisabled(),
+    ).toBe(true);
+    await page.getByRole('button', { name: 'Show 120 months' }).click();
+    await expectText(page, 'Jul 2014 – Jun 2024');
+    expect(new URL(page.url()).searchParams.get('from')).toBe('2014-07');
+  });
+
+  it('holds the other end at the latest month, and offers presets', async () => {
+    const page = await app.open('/trends');
+    await expectText(page, 'Jul 2023 – Jun 2024');
+    await page.getByRole('button', { name: 'Choose months' }).click();
+    await choose(page, 'To Jun 2024');
+    expect(
+      await page.getByRole('radio', { name: 'Jul 2024' }).isDisabled(),
+    ).toBe(true);
+    await choose(page, 'Feb 2024');
+    await page.getByRole('button', { name: 'Show 8 months' }).click();
+    await expectText(page, 'Jul 2023 – Feb 2024');
+
+    for (const [preset, start] of [
+      ['3Y', 'Jul 2021'],
+      ['5Y', 'Jul 2019'],
+      ['All', 'Jul 2014'],
+      ['1Y', 'Jul 2023'],
+    ] as const) {
+      await choose(page, preset);
+      await expectText(page, `${start} – Jun 2024`);
+    }
+  });
+
+  it('brings a link that reaches beyond the records back inside them', async () => {
+    const page = await app.open(
+      '/trends?dimension=line&from=2009-01&to=2099-01&measure=rent&regionCode=99',
+    );
+    await expectText(page, 'Jul 2014 – Jun 2024');
+    await expectText(page, 'Seoul Line 5 had the most sales');
+  });
+
+  it('shares a link that restores the view', async () => {
+    const page = await app.open('/trends?regionCode=11', {
+      permissions: ['clipboard-read', 'clipboard-write'],
+    });
+    await choose(page, 'Subway');
+    await choose(page, '3Y');
+    await expectText(page, 'Jul 2021 – Jun 2024');
+    await page.getByRole('checkbox', { name: /Seoul Line 5/ }).click();
+    await page.getByRole('button', { name: 'Share' }).click();
+    await expectText(page, 'Link copied');
+    const link = await page.evaluate<string>('navigator.clipboard.readText()');
+
+    const other = await app.open(link.slice(link.indexOf('/trends')));
+    await expectText(other, 'Jul 2021 – Jun 2024');
+    await other.getByRole('button', { name: 'Seoul, change region' }).waitFor();
+    expect(
+      await other.getByRole('checkbox', { checked: true }).allInnerTexts(),
+    ).toEqual([expect.stringContaining('Seoul Line 2')]);
+  });
+
+  it('opens a view already seen offline, with its date', async () => {
+    const page = await app.open('/trends');
+    await expectText(page, 'had the most sales');
+    await expect
+      .poll(() => page.evaluate(`localStorage['villa.queries']`))
+      .toContain('seriesCount');
+    await setApiReachable(page, false);
+    await page.clock.setFixedTime(Date.now() + 3_600_000);
+    await page.reload();
+    await expectText(
+      page,
+      /You are offline\. Showing what was saved on \d+ \w+ \d{4}/,
+    );
+    await expectText(page, 'Gangseo-gu, Seoul had the most sales');
+
+    await choose(page, 'Area');
+    await expectText(page, 'Check your connection and try again.');
+    await setApiReachable(page, true);
+    await page.getByRole('button', { name: 'Try again' }).click();
+    await expectText(page, 'Area bands');
+  });
+
+  it('shows a skeleton while it waits, and a refusal with a way to retry', async () => {
+    app.server.setFault('GET /trends', 'timeout');
+    const page = await app.open('/trends');
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    app.server.setFault('GET /trends', 'rate_limited');
+    await choose(page, 'Price');
+    await expectText(page, 'Too many requests');
+  });
+
+  it('offers a way out of months with no deals', async () => {
+    const page = await app.open('/trends?from=2015-01&to=2015-06');
+    await expectText(page, 'Nothing in these months');
+    await page.getByRole('button', { name: 'Show all months' }).click();
+    await expectText(page, 'had the most sales');
+  });
+});
+
+describeApp('Trends before data is loaded', (app) => {
+  it('says what each empty panel lacks, and how to load it', async () => {
+    const page = await app.open('/trends');
+    await expectText(page, 'No deals are loaded yet');
+    await expectText(page, 'rt.molit.go.kr');
+    await expectAccessible(page);
+    await choose(page, 'Gender');
+    await expectText(page, 'No public record holds gender');
+
+    await importDeals(app.server.context, [{}]);
+    await choose(page, 'Subway');
+    await expectText(page, 'No stations are loaded yet');
+  });
+});

@@ -1,0 +1,192 @@
+import type { Page } from 'playwright-core';
+import { beforeAll, expect, it } from 'vitest';
+import { describeApp } from './support/app';
+import { expectAccessible, expectNoText, expectText } from './support/checks';
+import { choose, loadTrends, rankedRows } from './support/trends';
+
+const expectRows = (page: Page, rows: unknown[]) =>
+  expect.poll(() => rankedRows(page)).toEqual(rows);
+const chartColumns = (page: Page) =>
+  page.getByTestId('trends-history').locator('th[scope=col]').allTextContents();
+
+describeApp('Trends panels', (app) => {
+  beforeAll(() => loadTrends(app.server));
+
+  it('opens on regions, ranked with count, share and change, under a computed sentence', async () => {
+    const page = await app.open('/trends');
+    await expectText(
+      page,
+      'Gangseo-gu, Seoul had the most sales (156), up 18.2% on the period before.',
+    );
+    await expectRows(page, [
+      '1 Gangseo-gu 156 Seoul · 59.1% of all ▲ 18.2%',
+      '2 Gwanak-gu 72 Seoul · 27.3% of all ▼ 25.0%',
+      '3 Busanjin-gu 36 Busan · 13.6% of all ▲ 50.0%',
+    ]);
+    await expectText(page, 'Change against Jul 2022 – Jun 2023');
+  });
+
+  it('words the sentence in Korean', async () => {
+    const page = await app.open('/trends', { language: 'ko' });
+    await expectText(
+      page,
+      '서울 강서구가 매매 156건으로 가장 많았고, 직전 기간보다 18.2% 늘었습니다.',
+    );
+    await choose(page, '지하철');
+    await expectText(page, '서울 5호선이 매매 144건으로 가장 많았고');
+  });
+
+  it('charts the ticked rows, and reads any month', async () => {
+    const page = await app.open('/trends?from=2023-05&to=2023-08');
+    await page.getByRole('checkbox', { name: 'Chart Gwanak-gu' }).click();
+    await expect
+      .poll(() => chartColumns(page))
+      .toEqual(['Month', 'Gangseo-gu', 'Busanjin-gu']);
+    expect(await page.getByTestId('history-line').count()).toBe(2);
+
+    const chart = page.getByRole('slider', { name: 'Month by month' });
+    expect(await chart.getAttribute('aria-valuetext')).toBe(
+      'Aug 2023, Gangseo-gu 13, Busanjin-gu 3',
+    );
+    await chart.click({ position: { x: 50, y: 80 } });
+    await expect
+      .poll(() => chart.getAttribute('aria-valuetext'))
+      .toBe('May 2023, Gangseo-gu 11, Busanjin-gu 2');
+  });
+
+  it('draws subway lines in their official colours', async () => {
+    const page = await app.open('/trends');
+    await choose(page, 'Subway');
+    await expectRows(
+      page,
+      [
+        /^1 5 Seoul Line 5 144/,
+        /^2 2 Seoul Line 2 96/,
+        /^3 1 Busan Line 1 36/,
+      ].map((row) => expect.stringMatching(row)),
+    );
+    const { lines } = (await app.server.call('GET', '/lines')).json();
+    const colours = ['seoul-5', 'seoul-2', 'busan-1'].map(
+      (key) => lines.find((line: { key: string }) => line.key === key).colour,
+    );
+    expect(
+      await page
+        .getByTestId('ranked-bar')
+        .evaluateAll((bars) => bars.map((bar) => bar.getAttribute('fill'))),
+    ).toEqual(colours);
+  });
+
+  it('shows how the mix of price bands shifts', async () => {
+    const page = await app.open('/trends');
+    await choose(page, 'Price');
+    await expectText(
+      page,
+      'Homes of ₩200M–₩300M made up 54.5% of sales, up 54.5 points on the period before.',
+    );
+    await choose(page, '3Y');
+    const mixIn = (month: string) =>
+      page
+        .getByTestId('trends-mix')
+        .getByRole('row', { name: month })
+        .getByRole('cell')
+        .allTextContents();
+    await expect
+      .poll(() => mixIn('Jun 2023'))
+      .toEqual(['9.5%', '85.7%', '0.0%', '0.0%', '0.0%', '0.0%', '4.8%']);
+    expect(await mixIn('Jul 2023')).toEqual([
+      '13.6%',
+      '27.3%',
+      '54.5%',
+      '0.0%',
+      '0.0%',
+      '0.0%',
+      '4.5%',
+    ]);
+    expect(await page.getByTestId('mix-layer').count()).toBe(7);
+    await expectText(page, 'No records are loaded for 12 of these 36 months');
+  });
+
+  it('turns area bands into pyeong', async () => {
+    const page = await app.open('/trends?dimension=area_band');
+    await expectText(page, 'Homes of up to 40 m² made up 54.5% of sales');
+    await choose(page, 'pyeong');
+    await expectText(page, 'Up to 12.1 pyeong');
+    await expectNoText(page, '40 m²');
+  });
+
+  it('shows interest by gender from its first month, with the small group withheld', async () => {
+    const page = await app.open('/trends');
+    await choose(page, 'Gender');
+    await expectRows(page, [
+      'Women 7 58.3% of all',
+      'Men 5 41.7% of all',
+      'Not stated Withheld Fewer than 5 people',
+    ]);
+    await expectText(page, 'Women made up 58.3% of the people counted.');
+    await expectText(page, 'This history begins in Jun 2024.');
+  });
+
+  it('switches between sales, jeonse and interest', async () => {
+    const page = await app.open('/trends');
+    await choose(page, 'Jeonse');
+    await expectText(
+      page,
+      'Gwanak-gu, Seoul had the most jeonse leases (60), 100.0% of all.',
+    );
+    await choose(page, 'Interest');
+    await expectRows(page, [
+      '1 Gangseo-gu 7 Seoul · 58.3% of all',
+      '2 Gwanak-gu 5 Seoul · 41.7% of all',
+    ]);
+  });
+
+  it('narrows to a district, whose row opens its prices', async () => {
+    const page = await app.open('/trends');
+    await page
+      .getByRole('button', { name: 'All of Korea, change region' })
+      .click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Seoul/ })
+      .click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Gangseo-gu/ })
+      .click();
+    await expectRows(page, [
+      '1 Hwagok-dong 144 92.3% of all ▲ 20.0%',
+      '2 Magok-dong 12 7.7% of all 0.0%',
+    ]);
+    await page.getByRole('link', { name: /Hwagok-dong/ }).click();
+    await page.waitForURL(
+      ({ pathname, searchParams }) =>
+        pathname === '/app/prices' &&
+        searchParams.get('regionCode') === '11500-화곡동',
+    );
+    await page.goBack();
+    await expectText(page, 'Hwagok-dong had the most sales');
+  });
+
+  it.each([
+    ['light', 'en', 390],
+    ['dark', 'ko', 320],
+  ] as const)(
+    'has no serious accessibility fault in %s, %s, %i wide',
+    async (colorScheme, language, width) => {
+      const page = await app.open('/trends', { colorScheme, language, width });
+      const tabs = page
+        .getByRole('radiogroup', { name: /Panel|통계 종류/ })
+        .getByRole('radio');
+      for (const tab of [0, 1, 2, 3, 4]) {
+        await tabs.nth(tab).click();
+        await page.getByTestId('trends-history').waitFor();
+        await expectAccessible(page);
+      }
+      await page
+        .getByRole('button', { name: /Choose months|기간 직접 선택/ })
+        .click();
+      await page.getByRole('dialog').waitFor();
+      await expectAccessible(page);
+    },
+  );
+});

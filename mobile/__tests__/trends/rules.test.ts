@@ -1,0 +1,132 @@
+import '@/lib/i18n';
+import {
+  MEASURES_OF,
+  TREND_DIMENSIONS,
+  type TrendsResponse,
+} from '@villa/domain/api/trends';
+import fc from 'fast-check';
+import i18next from 'i18next';
+import { createFormat } from '@/utils/format';
+import { yearAverages } from '@/utils/trends/figures';
+import { chartedKeys, toggled } from '@/utils/trends/selection';
+import { openingSentence } from '@/utils/trends/sentence';
+import { PRESETS, paramsOf, viewFromParams } from '@/utils/trends/view';
+
+const row = (key: string, total: number, previous?: number, label = key) => ({
+  key,
+  label,
+  labelEn: label,
+  total,
+  values: [total],
+  comparable: previous === undefined ? null : { current: total, previous },
+});
+
+function sentence(language: 'ko' | 'en', trends: Partial<TrendsResponse>) {
+  const words = {
+    t: i18next.getFixedT(language),
+    format: createFormat(language, 'm2'),
+  };
+  return openingSentence(words, {
+    dimension: 'region',
+    measure: 'sale',
+    regionCode: null,
+    overall: row('', 200, 200),
+    ...trends,
+  } as TrendsResponse);
+}
+
+describe('the opening sentence', () => {
+  it.each([
+    [
+      { series: [row('11380', 90)] },
+      '서울 은평구가 매매 90건으로 가장 많았고, 전체의 45.0%를 차지했습니다.',
+    ],
+    [
+      { series: [row('11500-화곡동', 90, 100)], regionCode: '11500' },
+      '화곡동이 매매 90건으로 가장 많았지만, 직전 기간보다는 10.0% 줄었습니다.',
+    ],
+    [
+      {
+        series: [row('seoul-gtx-a', 9, 1, 'GTX-A')],
+        dimension: 'line',
+        measure: 'interest',
+      },
+      'GTX-A가 관심 9명으로 가장 많았고, 전체의 4.5%를 차지했습니다.',
+    ],
+    [
+      { series: [row('11380', 2), row('11500', 2)], regionCode: '11' },
+      '은평구 외 1곳이 매매 2건으로 공동 1위입니다.',
+    ],
+  ] as [Partial<TrendsResponse>, string][])(
+    'takes the right particle, and no change from a handful: %#',
+    (trends, expected) => {
+      expect(sentence('ko', trends)).toBe(expected);
+    },
+  );
+
+  it('names the largest band and the one that gained most', () => {
+    expect(
+      sentence('en', {
+        dimension: 'area_band',
+        series: [row('0-40', 120, 150), row('40-60', 80, 50)],
+      }),
+    ).toBe(
+      'Homes of up to 40 m² made up 60.0% of sales, and the share of 40–60 m² grew most, by 15.0 points.',
+    );
+  });
+});
+
+it('makes a valid view of any link, and restores that view from its own link', () => {
+  const param = (...valid: string[]) =>
+    fc.option(
+      fc.oneof(fc.constantFrom(...valid), fc.string(), fc.array(fc.string())),
+      { nil: undefined },
+    );
+  const month = param('1999-01', '2014-07', '2020-02', '2031-12', '2020-13');
+  const link = fc.record({
+    dimension: param(...TREND_DIMENSIONS),
+    measure: param('sale', 'jeonse', 'interest'),
+    regionCode: param('11', '42', '11500-화곡동', '41590', 'constructor'),
+    range: param(...PRESETS),
+    from: month,
+    to: month,
+  });
+  fc.assert(
+    fc.property(link, (params) => {
+      const view = viewFromParams(params, '2026-12');
+      expect(MEASURES_OF[view.dimension]).toContain(view.measure);
+      expect([undefined, '11', '51', '11500', '41590']).toContain(
+        view.regionCode,
+      );
+      if (typeof view.range === 'object') {
+        const bounds = ['2014-07', view.range.from, view.range.to, '2026-12'];
+        expect([...bounds].sort()).toEqual(bounds);
+      }
+      expect(viewFromParams(paramsOf(view), '2026-12')).toEqual(view);
+    }),
+    { seed: 7 },
+  );
+});
+
+it('charts the largest rows until some are chosen, and from one to five after', () => {
+  const series = [
+    row('a', 1),
+    row('b', 9),
+    row('c', 0),
+    row('d', 5),
+    row('e', 3),
+  ];
+  expect(chartedKeys(series, ['gone'])).toEqual(['b', 'd', 'e']);
+  expect(chartedKeys(series, ['gone', 'a'])).toEqual(['a']);
+  expect(toggled(['a'], 'a')).toEqual(['a']);
+  expect(toggled([...'abcde'], 'f')).toEqual([...'bcdef']);
+});
+
+it('averages around gaps and marked months without filling them', () => {
+  expect(yearAverages([10, null, 20, 1], [false, false, false, true])).toEqual([
+    15,
+    null,
+    15,
+    null,
+  ]);
+});
