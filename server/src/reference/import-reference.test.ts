@@ -87,6 +87,9 @@ describe('reading reference files', () => {
     await expect(
       importRows(context, HEADERS.places, [['가게', 'shop', 37.5, 127]]),
     ).rejects.toThrow(/category is not one of/);
+    await expect(importSchools(schools(1, '03/04/2026'))).rejects.toThrow(
+      /year first/,
+    );
     await expect(importSchools([])).rejects.toThrow(/no rows/);
   });
 
@@ -95,6 +98,7 @@ describe('reading reference files', () => {
     ['2012. 6. 30. 영업시작', '2012-06'],
     ['본역2012-06-30, 북부역 2015-07-17', '2012-06'],
     ['41090', '2012-06'],
+    ['２０,１２０,６３０', '2012-06'],
     ['-', null],
   ])('counts a line from the month in "%s"', async (opened, since) => {
     await importRows(context, HEADERS.stations, [

@@ -5,7 +5,7 @@ import { groupBy } from '../collections';
 import { searchKey } from '../names';
 import type { StationRow, StopOrderRow } from '../tables';
 import { NAMESAKES, SAME_STATIONS } from './line-table';
-import { compareLines, describeLine } from './lines';
+import { compareLines, describeLine, metroAreaOfLine } from './lines';
 
 const SAME_STATION_METRES = 450;
 
@@ -49,9 +49,19 @@ export function stopLabel({ name, line }: Stop): string {
   return `${name} (${line.nameKo})`;
 }
 
+/** Equal for every name of one station. */
+function nameKeyOf({
+  line_key,
+  name,
+}: Pick<StopOrderRow, 'line_key' | 'name'>): string {
+  return (
+    SAME_STATIONS[`${metroAreaOfLine(line_key)}-${name}`] ?? searchKey(name)
+  );
+}
+
 function stationKeyOf(line: Line, name: string): string {
   if (NAMESAKES[line.key]?.includes(name)) return `${line.key}-${name}`;
-  return `${line.city}-${SAME_STATIONS[`${line.city}-${name}`] ?? searchKey(name)}`;
+  return `${line.city}-${nameKeyOf({ line_key: line.key, name })}`;
 }
 
 function toStop(line: Line, rows: StationRow[], number: number | null): Stop {
@@ -81,10 +91,7 @@ export function stopsByLine(
   const numbers = new Map(
     orderRows
       .toSorted((a, b) => b.stop_number - a.stop_number)
-      .map((row) => [
-        `${row.line_key} ${searchKey(row.name)}`,
-        row.stop_number,
-      ]),
+      .map((row) => [`${row.line_key} ${nameKeyOf(row)}`, row.stop_number]),
   );
   const inFileOrder = stationRows.toSorted(
     (a, b) => a.row_number - b.row_number,
@@ -92,9 +99,8 @@ export function stopsByLine(
   const lines = [...groupBy(inFileOrder, (row) => row.line_key)].map(
     ([key, rows]): [Line, Stop[]] => {
       const line = describeLine(key, rows[0]?.line_name ?? key);
-      const stops = [...groupBy(rows, (row) => searchKey(row.name))].map(
-        ([nameKey, sameStop]) =>
-          toStop(line, sameStop, numbers.get(`${key} ${nameKey}`) ?? null),
+      const stops = [...groupBy(rows, nameKeyOf)].map(([nameKey, sameStop]) =>
+        toStop(line, sameStop, numbers.get(`${key} ${nameKey}`) ?? null),
       );
       return [
         line,

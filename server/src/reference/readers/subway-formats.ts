@@ -9,10 +9,11 @@ import {
 } from '../network/metro-areas';
 import type { StationRow, StopOrderRow } from '../tables';
 import { narrowestRegion } from './addresses';
-import { readDay, readPosition } from './cells';
+import { readDay, readNumber, readPosition } from './cells';
 import { formatOf } from './format';
 
 const OPERATOR = ['철도운영기관명', '운영기관명'];
+const MAX_STOP_NUMBER = 99_999;
 const UNKNOWN_CITY = { skip: 'city of the line unknown' };
 
 /** Some operators leave the province out of their addresses. */
@@ -88,8 +89,10 @@ export const STOP_ORDER_FORMAT = formatOf<StopOrderRow>()({
   optional: { operator: OPERATOR },
   read(cell) {
     const name = stationName(cell('name'));
-    const [, digits] = /^(\d{1,4})(\.0+)?$/.exec(cell('number')) ?? [];
-    if (!name || !cell('line') || !digits)
+    const number = readNumber(cell('number'));
+    const isNumbered =
+      Number.isInteger(number) && Math.abs(number) <= MAX_STOP_NUMBER;
+    if (!name || !cell('line') || !isNumbered)
       return { skip: 'no station, line or number' };
     const lineKey = lineKeyOf(
       cell('line'),
@@ -98,6 +101,6 @@ export const STOP_ORDER_FORMAT = formatOf<StopOrderRow>()({
     );
     return lineKey === null
       ? UNKNOWN_CITY
-      : { line_key: lineKey, stop_number: Number(digits), name };
+      : { line_key: lineKey, stop_number: number, name };
   },
 });
