@@ -37,5 +37,5 @@ export interface DataStatus {
     places: Record<PlaceCategory, number>;
   };
   /** Shares of the market deals, from 0 to 1; null with no deals. */
-  placement: { notNearLine: number | null; noCentre: number | null };
+  placement: { notNearLine: number; noCentre: number } | null;
 }

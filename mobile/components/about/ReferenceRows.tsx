@@ -32,7 +32,7 @@ export function ReferenceRows({
           }
         />
       ))}
-      {placement.notNearLine !== null && (
+      {placement && (
         <ListRow
           title={t('about.reference.notNearLine')}
           subtitle={t('about.reference.notNearLineHint')}

@@ -24,6 +24,30 @@ program
   );
 
 program
+  .command('demo')
+  .description('serve generated sample data, from a store of its own')
+  .option('--print-codes', 'print sign-in codes for any caller')
+  .action(async (options: { printCodes?: boolean }) =>
+    (await import('./demo')).runDemo(options),
+  );
+
+program
+  .command('refresh')
+  .description('read what is due from the ministry’s feed, newest month first')
+  .option('--force', 'read the last 12 months again')
+  .action(async (options: { force?: boolean }) =>
+    (await import('./refresh')).runRefresh(options),
+  );
+
+program
+  .command('status')
+  .description('say what is loaded, what is missing and where to get it')
+  .option('--json', 'print it as JSON')
+  .action(async (options: { json?: boolean }) =>
+    (await import('./status')).runStatus(options),
+  );
+
+program
   .command('import')
   .description('load deal files, saved feed replies and reference files')
   .argument('<paths...>', 'files or folders')

@@ -1,18 +1,35 @@
 import type { Health } from '@villa/domain/api/health';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { lastRefresh } from '../feed';
+import { dataStatus } from './data-status';
 
 export function addStatusRoutes(app: FastifyInstance, context: Context): void {
   app.get(
     '/health',
     {
       config: { access: 'public', rateLimit: false },
-      schema: { summary: 'Whether the server is well' },
+      schema: {
+        summary: 'Whether the database answers and the last refresh succeeded',
+      },
     },
-    (): Health => ({
-      status: 'ok',
-      sample: context.sample,
-      refreshError: null,
-    }),
+    async (_request, reply): Promise<Health> => {
+      const refreshError = (await lastRefresh(context.store.db))?.error ?? null;
+      void reply.header('cache-control', 'no-store');
+      return {
+        status: refreshError ? 'degraded' : 'ok',
+        sample: context.sample,
+        refreshError,
+      };
+    },
+  );
+
+  app.get(
+    '/status',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'What is loaded and what is missing' },
+    },
+    () => dataStatus(context),
   );
 }

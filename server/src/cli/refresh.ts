@@ -1,0 +1,27 @@
+import { Presets, SingleBar } from 'cli-progress';
+import { refresh } from '../feed';
+import { OperatorError } from '../operator-error';
+import { withContext } from './with-context';
+
+export function runRefresh({ force }: { force?: boolean }): Promise<void> {
+  return withContext(async (context) => {
+    const bar = new SingleBar(
+      { clearOnComplete: true },
+      Presets.shades_classic,
+    );
+    const onProgress = (done: number, total: number): void =>
+      done === 1 ? bar.start(total, done) : bar.update(done);
+    const report = await refresh(context, { force, onProgress }).finally(() =>
+      bar.stop(),
+    );
+    if (!report)
+      throw new OperatorError('Another refresh is running on this store.');
+    const { due, done, rows, error } = report;
+    context.print(
+      due === 0
+        ? 'Up to date. --force reads the last 12 months again.'
+        : `Read ${rows.toLocaleString('en')} rows in ${done} of ${due} steps (one deal type, province and month each).`,
+    );
+    if (error) throw new OperatorError(error);
+  });
+}

@@ -1,0 +1,99 @@
+import type {
+  DataStatus,
+  MonthsHeld,
+  MonthSpan,
+} from '@villa/domain/api/status';
+import { groupProvinces } from '@villa/domain/province-groups';
+import { PROVINCES, regionLabel } from '@villa/domain/regions';
+import { dataStatus } from '../status';
+import { withContext } from './with-context';
+
+const spans = (list: MonthSpan[]): string =>
+  list
+    .map(({ from, to }) => (from === to ? from : `${from} to ${to}`))
+    .join(', ') || 'none';
+const held = ({ loaded, missing }: MonthsHeld): string =>
+  `loaded ${spans(loaded)}; missing ${spans(missing)}`;
+const percent = (share: number): string => `${(share * 100).toFixed(1)}%`;
+
+function dealLines({ provinces }: DataStatus): string[] {
+  const lines = groupProvinces(provinces).flatMap(
+    ({ regionCodes, sale, jeonse }) => [
+      `  ${regionCodes.length === PROVINCES.length ? 'Every province' : regionCodes.map((code) => regionLabel(code, 'en')).join(', ')}`,
+      `    Sales:  ${held(sale)}`,
+      `    Jeonse: ${held(jeonse)}`,
+    ],
+  );
+  const isComplete = provinces.every(
+    ({ sale, jeonse }) => sale.missing.length + jeonse.missing.length === 0,
+  );
+  return isComplete
+    ? lines
+    : [
+        ...lines,
+        '  Download 연립다세대 매매 and 전월세 from rt.molit.go.kr for villa import, or run villa refresh.',
+      ];
+}
+
+function refreshLine({ refresh }: DataStatus): string {
+  if (!refresh) return 'never run';
+  if (refresh.error === null) return `succeeded at ${refresh.endedAt}`;
+  return `FAILED at ${refresh.endedAt}. ${refresh.error} Last success: ${refresh.lastSuccessAt ?? 'none'}.`;
+}
+
+function referenceLines({ reference, placement }: DataStatus): string[] {
+  const kinds: [name: string, count: number, download: string][] = [
+    [
+      'Stations',
+      reference.stations,
+      '전국 도시광역철도 역사정보 from Korea National Railway',
+    ],
+    [
+      'Order of stops',
+      reference.orderedStops,
+      '도시철도 전체노선, data.go.kr 15122916',
+    ],
+    ['Schools', reference.schools, '초중등학교위치 from data.go.kr'],
+    [
+      'Restaurants',
+      reference.places.restaurant,
+      '상가(상권)정보, data.go.kr 15083033',
+    ],
+    [
+      'Popular spots',
+      reference.places.hotspot,
+      '전국관광지정보표준데이터 from data.go.kr',
+    ],
+    [
+      'Public offices',
+      reference.places.public_office,
+      'fire stations, data.go.kr 15138232',
+    ],
+  ];
+  const lines = kinds.map(
+    ([name, count, download]) =>
+      `  ${name}: ${count > 0 ? count.toLocaleString('en') : `not loaded. Download ${download}.`}`,
+  );
+  if (!placement) return lines;
+  const { notNearLine, noCentre } = placement;
+  return [
+    ...lines,
+    `  Deals not placed near any line: ${percent(notNearLine)}`,
+    `  Deals in a neighbourhood with no known centre: ${percent(noCentre)}`,
+  ];
+}
+
+export function runStatus({ json }: { json?: boolean }): Promise<void> {
+  return withContext(async (context) => {
+    const status = await dataStatus(context);
+    const lines = [
+      `Source: ${status.sample ? 'generated sample data' : 'transaction records of the Ministry of Land, Infrastructure and Transport'}`,
+      'Deals',
+      ...dealLines(status),
+      `Last refresh: ${refreshLine(status)}`,
+      'Reference data',
+      ...referenceLines(status),
+    ];
+    context.print(json ? JSON.stringify(status, null, 2) : lines.join('\n'));
+  });
+}

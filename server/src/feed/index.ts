@@ -1,0 +1,2 @@
+export { refresh } from './refresh';
+export { lastRefresh } from './state';

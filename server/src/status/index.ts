@@ -1,0 +1,1 @@
+export { dataStatus } from './data-status';
