@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { importPaths, type ImportOptions, type ImportReport } from '../records';
+import { loadBundled } from './bundled';
 import { reportLines } from './import-report';
 import { withContext } from './with-context';
 
@@ -56,6 +57,7 @@ export function runImport(
   options: ImportCommandOptions,
 ): Promise<void> {
   return withContext(async (context) => {
+    await loadBundled(context);
     if (!(await importAndReport(context, paths, options))) process.exitCode = 1;
   });
 }

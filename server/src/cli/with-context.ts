@@ -1,11 +1,12 @@
 import { openContext, type Context } from '../context';
-import { readSettings } from '../settings';
+import { readSettings, type Settings } from '../settings';
 
 /** Opens the store that the settings name for the length of one command. */
 export async function withContext(
   work: (context: Context) => Promise<void>,
+  settings: Settings = readSettings(process.env),
 ): Promise<void> {
-  const context = await openContext(readSettings(process.env));
+  const context = await openContext(settings);
   try {
     await work(context);
   } finally {

@@ -65,7 +65,7 @@ export async function writeBackup(
     const photos = await backup
       .write(async (tx) => {
         await copyStore(store, tx, tables);
-        // A photo is on disk before its row exists, so reading them second misses none.
+        // A photo is on disk before its upload is acknowledged, so reading them second misses none.
         return addPhotos(tx, mediaFolder(settings));
       })
       .finally(() => backup.close());

@@ -1,2 +1,3 @@
 export { writeBackup } from './backup';
 export { restoreBackup } from './restore';
+export { startUpkeep } from './upkeep';

@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { daysInMonth, yearOf, type Month } from '@villa/domain/months';
 import iconv from 'iconv-lite';
+import { SAMPLE_NOTICE } from '../records';
 import { buildingsOf } from './buildings';
 import {
   activityIn,
@@ -13,6 +14,7 @@ import {
 } from './deal-rows';
 import { neighbourhoodMarkets } from './neighbourhood-markets';
 import { randomFor } from './random';
+import { SAMPLE_NEIGHBOURHOODS } from './reference';
 
 export interface SampleDealOptions {
   months: readonly Month[];
@@ -23,7 +25,7 @@ export interface SampleDealOptions {
   seed?: number;
 }
 
-const SAMPLE_LABEL = '□ 예시 자료: 생성된 자료이며 실제 거래가 아닙니다.';
+const SAMPLE_LABEL = `${SAMPLE_NOTICE}: 생성된 자료이며 실제 거래가 아닙니다.`;
 const DOWNLOADS = [
   {
     name: 'sales',
@@ -64,7 +66,9 @@ export async function writeSampleDeals(
   options: SampleDealOptions,
 ): Promise<void> {
   const { months, dealsPerMonth, labelled = true, seed = 1 } = options;
-  const markets = neighbourhoodMarkets([]).map((market) => ({
+  const markets = neighbourhoodMarkets(
+    SAMPLE_NEIGHBOURHOODS.map(({ regionCode }) => regionCode),
+  ).map((market) => ({
     market,
     buildings: buildingsOf(market, dealsPerMonth),
   }));

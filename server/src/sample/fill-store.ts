@@ -1,0 +1,81 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import {
+  addMonths,
+  FIRST_MONTH,
+  lastFullMonth,
+  monthRange,
+  type Month,
+} from '@villa/domain/months';
+import { SAMPLE_STATE, type Context } from '../context';
+import { readState, writeState } from '../db/state';
+import { OperatorError } from '../operator-error';
+import { importPaths } from '../records';
+import { addSampleAccounts } from './accounts';
+import { writeSampleDeals } from './deal-files';
+import { addSampleInterest } from './interest';
+import { addSampleListings } from './listings';
+import { writeSampleReference } from './reference';
+
+interface SampleState {
+  /** The last month generated; null until the first fill has finished. */
+  through: Month | null;
+}
+
+const DEALS_PER_MONTH = 4500;
+
+async function importGenerated(
+  context: Context,
+  months: Month[],
+): Promise<void> {
+  const folder = await mkdtemp(path.join(tmpdir(), 'villa-sample-'));
+  try {
+    await writeSampleDeals(folder, { months, dealsPerMonth: DEALS_PER_MONTH });
+    await writeSampleReference(folder);
+    const report = await importPaths(context, [folder], { allowSample: true });
+    if (!report.ok)
+      throw new Error(
+        `The sample files did not import: ${JSON.stringify(report).slice(0, 2000)}`,
+      );
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+async function claimStore({ store, settings }: Context): Promise<SampleState> {
+  return store.write(async (tx) => {
+    const state = await readState<SampleState>(tx, SAMPLE_STATE);
+    if (state) return state;
+    const holdsData =
+      (await readState(tx, 'figures')) ??
+      (await tx.selectFrom('users').select('id').executeTakeFirst());
+    if (holdsData)
+      throw new OperatorError(
+        `${settings.dataDir} holds real data, so the demo will not use it.`,
+      );
+    await writeState(tx, SAMPLE_STATE, { through: null });
+    return { through: null };
+  });
+}
+
+/** Marks the store as the demo's and brings it up to last month. What was posted in it stays. */
+export async function fillSampleStore(opened: Context): Promise<Context> {
+  const { through } = await claimStore(opened);
+  const context = { ...opened, sample: true };
+  const last = lastFullMonth(context.now());
+  if (through !== null && through >= last) return context;
+
+  context.print('Generating sample data…');
+  await importGenerated(
+    context,
+    monthRange(through ? addMonths(through, 1) : FIRST_MONTH, last),
+  );
+  await addSampleInterest(context);
+  if (through === null)
+    await addSampleListings(context, (await addSampleAccounts(context)).lister);
+  await context.store.write((tx) =>
+    writeState(tx, SAMPLE_STATE, { through: last }),
+  );
+  return context;
+}

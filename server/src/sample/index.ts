@@ -1,0 +1,1 @@
+export { fillSampleStore } from './fill-store';
