@@ -83,13 +83,20 @@ describeApp('accounts', (app) => {
 
     await press(page, 'Interests');
     await press(page, 'Remove Busan');
+    await press(page, 'Add a region');
+    await page
+      .getByRole('dialog')
+      .getByRole('textbox')
+      .or(page.getByRole('searchbox'))
+      .fill('마포구');
+    await press(page, 'Mapo-gu');
     await page.getByRole('checkbox', { name: 'Duplex' }).click();
     await expectAccessible(page);
     await press(page, 'Save');
     await expectText(page, 'Villa hunter');
     expect((await me(session)).json()).toMatchObject({
       gender: 'f',
-      interestRegions: ['11500'],
+      interestRegions: ['11500', '11440'],
       interestThemes: ['duplex'],
     });
   });
@@ -116,6 +123,18 @@ describeApp('accounts', (app) => {
     await expectText(page, 'Open house');
     await page.getByRole('button', { name: 'Open', exact: true }).click();
     await expectText(page, 'This Saturday in Hwagok-dong');
+  });
+
+  test('a profile form outlives a 401 and a Sign-in that is abandoned', async () => {
+    const session = await signIn(app.server);
+    const page = await app.open('/profile', signedIn(session));
+    await field(page, 'Display name').fill('Still here');
+    await app.server.call('POST', '/auth/signout', session);
+    await press(page, 'Save');
+    await expectText(page, 'Sign in or sign up');
+    await press(page, 'Back');
+    await expectText(page, 'Sign in to continue');
+    expect(await field(page, 'Display name').inputValue()).toBe('Still here');
   });
 
   test('deleting the account asks first, then erases it', async () => {

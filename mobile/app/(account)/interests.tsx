@@ -6,7 +6,7 @@ import { InterestsForm } from '@/components/account/InterestsForm';
 export default function InterestsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <AccountGate title={t('account.interests.title')}>
+    <AccountGate holdsForm title={t('account.interests.title')}>
       {(user) => <InterestsForm user={user} />}
     </AccountGate>
   );

@@ -6,7 +6,7 @@ import { ProfileForm } from '@/components/account/ProfileForm';
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <AccountGate title={t('account.profile.title')}>
+    <AccountGate holdsForm title={t('account.profile.title')}>
       {(user) => <ProfileForm user={user} />}
     </AccountGate>
   );

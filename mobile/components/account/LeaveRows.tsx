@@ -4,10 +4,10 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { useEraseAccount, useSignOut } from '@/hooks/account/useLeaveAccount';
 
-export function LeaveRows(): ReactElement {
+export function LeaveRows({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const erase = useEraseAccount();
+  const erase = useEraseAccount(userId);
   const [isAsking, setAsking] = useState(false);
   return (
     <>

@@ -91,7 +91,7 @@ export function MyPage({ user }: { user: User }): ReactElement {
         )}
         <NotificationToggle user={user} />
       </RowGroup>
-      <LeaveRows />
+      <LeaveRows userId={user.id} />
     </Screen>
   );
 }

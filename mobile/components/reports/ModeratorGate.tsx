@@ -12,7 +12,7 @@ export function ModeratorGate({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <AccountGate title={title}>
+    <AccountGate holdsForm title={title}>
       {({ role }) =>
         role === 'moderator' ? (
           children

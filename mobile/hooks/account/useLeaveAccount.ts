@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api } from '@/lib/api';
 import type { ApiFailure } from '@/lib/failure';
+import { discardDraftsOf } from '@/stores/listing-drafts';
 import { endSession } from '@/stores/session';
 
 type Leaving = UseMutationResult<unknown, ApiFailure, void>;
@@ -13,9 +14,12 @@ export function useSignOut(): Leaving {
 }
 
 /** Never resent after a 401, since whoever signs in next may be another account. */
-export function useEraseAccount(): Leaving {
+export function useEraseAccount(userId: string): Leaving {
   return useMutation({
     mutationFn: () => api.delete('/me', { background: true }),
-    onSuccess: endSession,
+    onSuccess: () => {
+      discardDraftsOf(userId);
+      return endSession();
+    },
   });
 }

@@ -6,6 +6,7 @@ import type {
   SignInStarted,
   VerifyRequest,
 } from '@villa/domain/api/accounts';
+import { useEffect, useRef } from 'react';
 import { api } from '@/lib/api';
 import type { ApiFailure } from '@/lib/failure';
 
@@ -30,15 +31,19 @@ export function useSendCode(
 export function useOpenSession(
   onSession: OnSession,
 ): UseMutationResult<void, ApiFailure, VerifyRequest | { role: Role }> {
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
   return useMutation({
-    mutationFn: async (proof) =>
-      onSession(
-        (
-          await api.post<Session>(
-            'role' in proof ? '/auth/sample' : '/auth/verify',
-            proof,
-          )
-        ).data,
-      ),
+    mutationFn: async (proof) => {
+      const { data } = await api.post<Session>(
+        'role' in proof ? '/auth/sample' : '/auth/verify',
+        proof,
+      );
+      // Finishing goes back, which for a user who has already left would close the screen beneath.
+      if (isOpen.current) await onSession(data);
+    },
   });
 }
