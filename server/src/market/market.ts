@@ -14,7 +14,8 @@ import { districtCodesOf } from './region';
 
 // Two years of the whole country are about 650,000 deals, at some 80 bytes each.
 const MAX_KEPT_DEALS = 1_500_000;
-const MAX_KEPT_RESULTS = 30_000;
+// The whole country warms about 11,000, of some 3 KB each.
+const MAX_KEPT_RESULTS = 25_000;
 
 /** The store at one moment, with what has been derived from it since the figures last changed. */
 export interface Market {

@@ -68,21 +68,21 @@ export function pooledUpTo(
   category: Category,
   month: Month,
 ): Promise<Pooled> {
-  return keep(
-    market,
-    `pooled ${region.code} ${category} ${month}`,
-    async () => {
-      const year = await selectCategory(
-        market,
-        region,
-        category,
-        windowEnding(month, POOLED_MONTHS),
-      );
-      return {
-        recent: shortestFullWindow(year, month),
-        usualAreaM2: medianArea(year),
-        districtsWithDeals: countDistricts(year, month),
-      };
-    },
-  );
+  const pool = async (): Promise<Pooled> => {
+    const year = await selectCategory(
+      market,
+      region,
+      category,
+      windowEnding(month, POOLED_MONTHS),
+    );
+    return {
+      recent: shortestFullWindow(year, month),
+      usualAreaM2: medianArea(year),
+      districtsWithDeals: countDistricts(year, month),
+    };
+  };
+  // A neighbourhood is quick to pool, and there are thousands.
+  return region.level === 'neighbourhood'
+    ? pool()
+    : keep(market, `pooled ${region.code} ${category} ${month}`, pool);
 }

@@ -6,7 +6,7 @@ import {
   type Prices,
   type PricesQuery,
 } from '@villa/domain/api/prices';
-import { dealTypeOf } from '@villa/domain/categories';
+import { type Category, dealTypeOf } from '@villa/domain/categories';
 import { DEAL_TYPES } from '@villa/domain/deals';
 import {
   FIRST_MONTH,
@@ -21,7 +21,7 @@ import type { Region } from '@villa/domain/regions';
 import { invalidInput } from '../http/errors';
 import { type PriceStat, readPriceStats } from '../statistics';
 import { changeBetween } from './figure';
-import { type Market, latestMonth } from './market';
+import { type Market, keep, latestMonth } from './market';
 import { pooledUpTo } from './pooled';
 import { districtCodesOf, requireOffer } from './region';
 
@@ -67,13 +67,13 @@ function districtCoverage(
   return { withDeals, total, underHalf: 2 * withDeals < total };
 }
 
-export async function pricesOf(
+async function computePrices(
   market: Market,
-  query: PricesQuery,
+  region: Region,
+  category: Category,
+  window: MonthWindow | null,
 ): Promise<Prices> {
   const { coverage, db } = market;
-  const { category } = query;
-  const region = requireOffer(query);
   const dealType = dealTypeOf(category);
   const about = {
     regionCode: region.code,
@@ -81,7 +81,6 @@ export async function pricesOf(
     widerRegionCode: region.parentCode,
     storeEmpty: DEAL_TYPES.every((type) => coverage.latestMonth(type) === null),
   };
-  const window = seriesWindow(market, region, query);
   if (!window) return { ...about, ...NO_FIGURES };
 
   const month = window.to;
@@ -130,4 +129,16 @@ export async function pricesOf(
     usualAreaM2: lastPooled?.usualAreaM2 ?? null,
     districts: latest && districtCoverage(region, pooled.districtsWithDeals),
   };
+}
+
+export function pricesOf(market: Market, query: PricesQuery): Promise<Prices> {
+  const { category, from, to } = query;
+  const region = requireOffer(query);
+  const window = seriesWindow(market, region, query);
+  const compute = (): Promise<Prices> =>
+    computePrices(market, region, category, window);
+  // Only the default range is kept, which the warm-up prepares for every region.
+  return from || to
+    ? compute()
+    : keep(market, `prices ${region.code} ${category} ${window?.to}`, compute);
 }

@@ -6,14 +6,10 @@ import {
   THIN_SAMPLE,
 } from '@villa/domain/api/prices';
 import { dealTypeOf } from '@villa/domain/categories';
-import {
-  type Region,
-  findRegion,
-  neighbourhoodCode,
-} from '@villa/domain/regions';
+import { type Region, neighbourhoodCode } from '@villa/domain/regions';
 import { figureOf } from './figure';
 import { type Market, keep, latestWindow } from './market';
-import { nameOf, requireOffer, requireRegion } from './region';
+import { nameOf, regionOf, requireOffer, requireRegion } from './region';
 import {
   type Selection,
   addTo,
@@ -35,7 +31,7 @@ function rankParts(within: Region, selection: Selection): RankedRegion[] {
   );
   const rows = [...groups]
     .flatMap(([key, unitPrices]) => {
-      const part = findRegion(
+      const part = regionOf(
         byNeighbourhood ? neighbourhoodCode(within.code, key) : key,
       );
       return part

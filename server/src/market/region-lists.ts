@@ -8,12 +8,11 @@ import {
   PROVINCES,
   type Region,
   childrenOf,
-  findRegion,
   neighbourhoodCode,
 } from '@villa/domain/regions';
 import { invalidInput } from '../http/errors';
 import type { Coverage } from '../statistics';
-import { nameOf, requireRegion } from './region';
+import { nameOf, regionOf, requireRegion } from './region';
 
 function nodeOf(region: Region): RegionNode {
   return { ...nameOf(region), children: childrenOf(region.code).map(nodeOf) };
@@ -29,7 +28,7 @@ export function countedNeighbourhoods(
 ): CountedRegion[] {
   return [...coverage.neighbourhoodsOf(districtCode)]
     .flatMap(([name, dealCount]) => {
-      const region = findRegion(neighbourhoodCode(districtCode, name));
+      const region = regionOf(neighbourhoodCode(districtCode, name));
       return region ? [{ ...nameOf(region), dealCount }] : [];
     })
     .sort((a, b) => (a.nameKo < b.nameKo ? -1 : 1));

@@ -8,7 +8,17 @@ import {
   findRegion,
   regionLabel,
 } from '@villa/domain/regions';
+import { LRUCache } from 'lru-cache';
 import { ApiError, forbidden, notFound } from '../http/errors';
+
+const found = new LRUCache<string, Region>({ max: 20_000 });
+
+/** `findRegion`, remembered, since romanising a neighbourhood's name costs more than a lookup does. */
+export function regionOf(code: string): Region | undefined {
+  const region = found.get(code) ?? findRegion(code);
+  if (region) found.set(code, region);
+  return region;
+}
 
 /** Today's region for a code that may be retired. Refuses one that is unknown or was split. */
 export function requireRegion(regionCode: string): Region {
@@ -27,7 +37,7 @@ export function requireRegion(regionCode: string): Region {
     );
   }
   const region =
-    current.status === 'unknown' ? undefined : findRegion(current.code);
+    current.status === 'unknown' ? undefined : regionOf(current.code);
   if (!region) throw notFound('region');
   return region;
 }

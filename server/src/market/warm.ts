@@ -1,33 +1,61 @@
+import type { CategoryQuery } from '@villa/domain/api/prices';
 import { categoriesOffered } from '@villa/domain/categories';
 import { CITIES, DISTRICTS, PROVINCES } from '@villa/domain/regions';
 import type { Context } from '../context';
+import { readCoverage } from '../statistics';
 import { breakdownOf } from './breakdown';
 import { jeonseRatioOf } from './jeonse-ratio';
 import { type Market, openMarket } from './market';
 import { pace } from './pace';
 import { pricesOf } from './prices';
 import { rankingOf } from './ranking';
+import { countedNeighbourhoods } from './region-lists';
 import { loadBuildingIndex } from './search/building-index';
 import { loadPlaces } from './search/place-index';
 
-/** Derives what lookups would otherwise wait for, in short steps between which requests are answered. */
-export async function warmMarket({ store, now }: Context): Promise<void> {
-  const step = async (
-    work: (market: Market) => Promise<unknown>,
-  ): Promise<void> => {
-    await store.read(async (db) => work(await openMarket(db, now())));
-    await pace();
-  };
-  await step(({ db }) => loadPlaces(db));
-  for (const { code } of DISTRICTS)
-    await step((market) => jeonseRatioOf(market, { regionCode: code }));
-  for (const { code: regionCode } of [...PROVINCES, ...CITIES]) {
-    for (const category of categoriesOffered(regionCode)) {
-      for (const answer of [pricesOf, breakdownOf, rankingOf])
-        await step((market) => answer(market, { regionCode, category }));
-    }
+type Step = () => Promise<unknown>;
+
+/** Most wanted first. Each is short, and takes a transaction of its own. */
+async function* warmingSteps({ store, now }: Context): AsyncGenerator<Step> {
+  const step =
+    (work: (market: Market) => Promise<unknown>): Step =>
+    () =>
+      store.read(async (db) => work(await openMarket(db, now())));
+  const eachCategory = (
+    regionCode: string,
+    answer: (market: Market, query: CategoryQuery) => Promise<unknown>,
+  ): Step[] =>
+    categoriesOffered(regionCode).map((category) =>
+      step((market) => answer(market, { regionCode, category })),
+    );
+
+  yield () => loadPlaces(store);
+  for (const { code } of DISTRICTS) {
+    yield* eachCategory(code, pricesOf);
+    yield step((market) => jeonseRatioOf(market, { regionCode: code }));
   }
+  for (const { code } of [...PROVINCES, ...CITIES])
+    for (const answer of [pricesOf, breakdownOf, rankingOf])
+      yield* eachCategory(code, answer);
+
   const index = await store.read(loadBuildingIndex);
   for (const { code } of DISTRICTS)
-    await index.fetch(code, { context: store.db });
+    yield () => index.fetch(code, { context: store.db });
+
+  const coverage = await store.read(readCoverage);
+  for (const district of DISTRICTS)
+    for (const { code } of countedNeighbourhoods(coverage, district.code))
+      yield* eachCategory(code, pricesOf);
+}
+
+/** Derives what lookups would otherwise wait for. Requests are answered meanwhile. */
+export async function warmMarket(
+  context: Context,
+  signal?: AbortSignal,
+): Promise<void> {
+  for await (const step of warmingSteps(context)) {
+    if (signal?.aborted) return;
+    await step();
+    await pace();
+  }
 }

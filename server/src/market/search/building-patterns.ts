@@ -7,6 +7,7 @@ export interface BuildingPatterns {
 // 양지리 산93-2번지, and whatever follows it: a building, a 동 or a 호.
 const LOT =
   /^(?:([가-힣]+\d*리) ?)?(산)? ?0*(\d+)(?: ?(?:-|의) ?0*(\d*))?(?: ?번지?)?(?:[ ,].*)?$/;
+const RI = /^[가-힣]+\d*리$/;
 const FIRST_SYLLABLE = 0xac00;
 const FINALS = 28;
 
@@ -49,5 +50,10 @@ function namePatterns(text: string): BuildingPatterns | null {
 /** Null when the text holds nothing to search for. */
 export function buildingPatterns(text: string): BuildingPatterns | null {
   const lot = LOT.exec(text);
-  return lot ? lotPatterns(lot) : namePatterns(text);
+  if (lot) return lotPatterns(lot);
+  const names = namePatterns(text);
+  // 양지리 is the beginning of lots, and 벨라트리 of a name.
+  return names && RI.test(text)
+    ? { whole: `\\t${text} `, partial: `(?:\\t${text} |${names.partial})` }
+    : names;
 }

@@ -1,7 +1,8 @@
 import type { BuildingMatch } from '@villa/domain/api/regions';
-import { findRegion, neighbourhoodCode } from '@villa/domain/regions';
+import { neighbourhoodCode } from '@villa/domain/regions';
 import type { Reader } from '../../db/store';
 import { pace } from '../pace';
+import { regionOf } from '../region';
 import type { BuildingIndex, BuildingLines } from './building-index';
 import type { BuildingPatterns } from './building-patterns';
 import { Fit } from './matching';
@@ -93,7 +94,7 @@ export async function findBuildings(
     (a, b) => a.fit - b.fit || b.dealCount - a.dealCount,
   )) {
     const key = `${regionCode} ${lot}`;
-    const region = findRegion(regionCode);
+    const region = regionOf(regionCode);
     if (region && !matches.has(key))
       matches.set(key, {
         kind: 'building',

@@ -1,20 +1,18 @@
 import type { Station } from '@villa/domain/api/nearby';
 import type { RegionMatch, StationMatch } from '@villa/domain/api/regions';
 import {
-  CITIES,
   DISTRICTS,
-  PROVINCES,
   type Region,
   ancestorsOf,
-  findRegion,
   formerNames,
   regionName,
 } from '@villa/domain/regions';
 import { OTHER_PROVINCE_NAMES } from '@villa/domain/regions/province-table';
-import { perFiguresVersion } from '../../db/figures-version';
+import type { Store } from '../../db/store';
 import { loadNetwork } from '../../reference';
 import { type Coverage, readCoverage } from '../../statistics';
-import { nameOf, requireRegion } from '../region';
+import { pace } from '../pace';
+import { nameOf, regionOf } from '../region';
 import { countedNeighbourhoods } from '../region-lists';
 import type { Named } from './matching';
 import { type Spellings, spellingsOf } from './spelling';
@@ -40,10 +38,11 @@ function regionSpellings(region: Region): Spellings {
   return spellings;
 }
 
-/** Market deals by the code of every region that has any. */
-function countDeals(coverage: Coverage): Map<string, number> {
+/** Market deals by region code. */
+async function countDeals(coverage: Coverage): Promise<Map<string, number>> {
   const counts = new Map<string, number>();
   for (const district of DISTRICTS) {
+    await pace();
     let total = 0;
     for (const { code, dealCount } of countedNeighbourhoods(
       coverage,
@@ -69,7 +68,7 @@ export function locate(
 
 function regionPlace(
   region: Region,
-  dealCount: number = 0,
+  dealCount: number,
 ): Place & { match: RegionMatch } {
   return {
     match: { kind: 'region', ...locate(region), dealCount, formerName: null },
@@ -79,7 +78,7 @@ function regionPlace(
 }
 
 /** The label's last word is the name that went; the words before it are where it lay. */
-function formerPlace(label: string, region: Region, dealCount?: number): Place {
+function formerPlace(label: string, region: Region, dealCount: number): Place {
   const { match, parentSpellings } = regionPlace(region, dealCount);
   const [name = label, ...above] = label.split(' ').reverse();
   return {
@@ -95,7 +94,7 @@ function formerPlace(label: string, region: Region, dealCount?: number): Place {
 function stationPlace(
   station: Station,
   region: Region,
-  dealCount: number = 0,
+  dealCount: number,
 ): Place {
   const name = `${station.name}역`;
   return {
@@ -107,28 +106,43 @@ function stationPlace(
   };
 }
 
-/** Every region, former name and station. Call it inside `store.read`. */
-export const loadPlaces = perFiguresVersion(async (db): Promise<Place[]> => {
-  const counts = countDeals(await readCoverage(db));
-  const { stations } = await loadNetwork(db);
-  const codes = new Set([
-    ...[...PROVINCES, ...CITIES, ...DISTRICTS].map(({ code }) => code),
-    ...counts.keys(),
-  ]);
-  return [
-    ...[...codes].map((code) =>
-      regionPlace(requireRegion(code), counts.get(code)),
-    ),
-    ...formerNames().flatMap(({ label, codes: successors }) =>
-      successors.map((code) =>
-        formerPlace(label, requireRegion(code), counts.get(code)),
-      ),
-    ),
-    ...stations.flatMap((station) => {
-      const region = findRegion(station.regionCode);
-      return region
-        ? stationPlace(station, region, counts.get(region.code))
-        : [];
-    }),
-  ];
-});
+async function indexPlaces(
+  coverage: Coverage,
+  stations: Station[],
+): Promise<Place[]> {
+  const counts = await countDeals(coverage);
+  const places: Place[] = [];
+  const add = async (
+    code: string,
+    place: (region: Region, dealCount: number) => Place,
+  ): Promise<void> => {
+    const region = regionOf(code);
+    if (region) places.push(place(region, counts.get(code) ?? 0));
+    await pace();
+  };
+  // The counts name every region, with or without deals.
+  for (const code of counts.keys()) await add(code, regionPlace);
+  for (const { label, codes } of formerNames())
+    for (const code of codes)
+      await add(code, (region, dealCount) =>
+        formerPlace(label, region, dealCount),
+      );
+  for (const station of stations)
+    await add(station.regionCode, (region, dealCount) =>
+      stationPlace(station, region, dealCount),
+    );
+  return places;
+}
+
+// There is one coverage for each version of the figures.
+const indexes = new WeakMap<Coverage, Promise<Place[]>>();
+
+/** Every region, former name and station. They are indexed outside the transaction, so that other reads go on. */
+export async function loadPlaces(store: Store): Promise<Place[]> {
+  const [coverage, { stations }] = await store.read(
+    async (db) => [await readCoverage(db), await loadNetwork(db)] as const,
+  );
+  const places = indexes.get(coverage) ?? indexPlaces(coverage, stations);
+  indexes.set(coverage, places);
+  return places;
+}

@@ -58,7 +58,7 @@ export async function searchPlaces(
   limit: number,
 ): Promise<SearchMatch[]> {
   const query = tidy(text).slice(0, MAX_SEARCH_LENGTH);
-  const places = await store.read(loadPlaces);
+  const places = await loadPlaces(store);
   const found = findPlaces(places, query);
   if (found.length > 0) return found.slice(0, limit).map(({ match }) => match);
 
