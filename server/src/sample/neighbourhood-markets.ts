@@ -29,6 +29,7 @@ const DEALS_PER_DISTRICT: Record<string, number> = {
   '50': 12,
   '27': 4,
   '30': 5,
+  '36': 20,
 };
 const URBAN_NAMES =
   '중앙동 신촌동 본동 신흥동 대흥동 송정동 연지동 도원동 매화동 청수동 덕진동 화정동'.split(
