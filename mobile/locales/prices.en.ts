@@ -35,7 +35,6 @@ export const en = {
     onMonth: 'On the month',
     onYear: 'On the year',
     noise: 'within noise',
-    noChange: 'no deal then',
     middleHalf: 'Middle half',
     usualHome: 'A usual home',
     pooledLabel: '{{label}}, {{months}} mo.',
@@ -53,6 +52,7 @@ export const en = {
     medianPer: 'Median per {{unit}}',
     middleHalf: 'Middle half',
     volume: 'Deals',
+    volumeTick: '{{deals, number}}',
     under: 'Under {{deals}} deals',
     noDeals: 'No deals',
     notLoaded: 'Records not loaded',
@@ -77,10 +77,10 @@ export const en = {
   },
   ratio: {
     title: 'Jeonse ratio',
-    measure: 'Deposit ÷ sale price in the same building',
+    measure: 'Matched by building',
     threshold: 'Caution from {{limit}}',
     atRisk:
-      'Of {{matched}} leases matched with a sale, {{share}} were above {{limit}} of its price.',
+      'Deposit as a share of the sale price in the same building. Of {{matched}} leases, {{share}} were above {{limit}}.',
     tooFew:
       'Leases matched with a sale in their building: {{matched}}. It takes {{needed}}.',
     cautionTitle: 'Take care with the deposit',
@@ -107,8 +107,6 @@ export const en = {
     renewal: 'Renewals',
     floorLower: 'Basements go for {{percent}} less than homes above ground.',
     floorHigher: 'Basements go for {{percent}} more than homes above ground.',
-    leaseLower: 'Renewals are {{percent}} below new leases.',
-    leaseHigher: 'Renewals are {{percent}} above new leases.',
     cap: 'When a tenant uses the right to renew, the rise is capped at 5%, so new leases show today’s market better.',
   },
   ranking: {
@@ -122,9 +120,8 @@ export const en = {
     next: 'Next month',
     summary_one: 'Median {{price}} · {{count}} deal',
     summary_other: 'Median {{price}} · {{count, number}} deals',
-    leftOut_one: '{{count}} more is listed but left out of the figure.',
-    leftOut_other:
-      '{{count, number}} more are listed but left out of the figure.',
+    leftOut_one: '{{count}} deal below is left out of the figure.',
+    leftOut_other: '{{count, number}} deals below are left out of the figure.',
     none: 'No deal of this kind was reported here. Try another month.',
     notLoaded: 'This month’s records have not been loaded. Try another month.',
   },
@@ -143,7 +140,7 @@ export const en = {
     sale: 'Sale',
     jeonse: 'Jeonse',
     unnamed: 'Unnamed building',
-    day: 'Day {{day}}',
+    day: 'Day\u00a0{{day}}',
     date: '{{day}} {{month}}',
     floor: 'Floor {{floor}}',
     floorBelow: 'Floor B{{floor}}',

@@ -3,8 +3,6 @@ import fc from 'fast-check';
 import {
   MONTH_LABEL_WIDTH,
   countAxis,
-  monthStep,
-  monthTickLabel,
   monthTicks,
   roundAxis,
   valueY,
@@ -85,12 +83,20 @@ describe('month ticks', () => {
     const labels = (last: string) => {
       const months = monthRange('2014-07', last);
       const plot = plotOf(months.length, 260);
-      return monthTicks(plot, months).map(({ month }) =>
-        monthTickLabel(month, monthStep(plot)),
-      );
+      return monthTicks(plot, months).map(({ month }) => month);
     };
-    expect(labels('2016-06')).toEqual(['14.07', '15.01', '15.07', '16.01']);
-    expect(labels('2026-12')).toEqual(['2016', '2019', '2022', '2025']);
+    expect(labels('2016-06')).toEqual([
+      '2014-07',
+      '2015-01',
+      '2015-07',
+      '2016-01',
+    ]);
+    expect(labels('2026-12')).toEqual([
+      '2016-01',
+      '2019-01',
+      '2022-01',
+      '2025-01',
+    ]);
   });
 });
 

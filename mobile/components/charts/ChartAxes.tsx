@@ -1,14 +1,14 @@
-import type { Month } from '@villa/domain/months';
+import { type Month, yearOf } from '@villa/domain/months';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { typography } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
 import { makeStyles } from '@/hooks/useTheme';
 import {
   MONTH_LABEL_WIDTH,
   type ValueAxis,
   monthStep,
-  monthTickLabel,
   monthTicks,
   valueY,
 } from './axes';
@@ -30,7 +30,7 @@ const useStyles = makeStyles(({ colors }) => ({
   layer: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
   rule: { position: 'absolute', height: 1, backgroundColor: colors.border },
   value: { position: 'absolute', left: 0, textAlign: 'right' },
-  month: { position: 'absolute', width: MONTH_LABEL_WIDTH },
+  month: { position: 'absolute', width: MONTH_LABEL_WIDTH + 8 },
 }));
 
 /** Grid lines and labels, to lie under a chart. Labels keep their size, since the plot cannot grow. */
@@ -41,7 +41,8 @@ export function ChartAxes({
   months = [],
 }: ChartAxesProps): ReactElement {
   const styles = useStyles();
-  const step = monthStep(plot);
+  const format = useFormat();
+  const showsYears = monthStep(plot) >= 12;
   const label = {
     variant: 'caption',
     color: 'secondary',
@@ -80,11 +81,11 @@ export function ChartAxes({
             styles.month,
             {
               top: plot.top + plot.height + 4,
-              left: slotX(plot, index) - MONTH_LABEL_WIDTH / 2,
+              left: slotX(plot, index) - MONTH_LABEL_WIDTH / 2 - 4,
             },
           ]}
         >
-          {monthTickLabel(month, step)}
+          {showsYears ? yearOf(month) : format.shortMonth(month)}
         </Text>
       ))}
     </View>

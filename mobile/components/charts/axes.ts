@@ -57,11 +57,6 @@ export function monthTicks(plot: Plot, months: readonly Month[]): MonthTick[] {
     );
 }
 
-/** `2016` once labels are a year or more apart, otherwise `16.07`. */
-export function monthTickLabel(month: Month, step: number): string {
-  return step >= 12 ? month.slice(0, 4) : month.slice(2).replace('-', '.');
-}
-
 /** The width to keep left of the plot for these value labels. */
 export function gutterFor(labels: readonly string[]): number {
   const widthOf = (label: string): number =>

@@ -9,15 +9,16 @@ import { Text } from '@/components/ui/Text';
 import { UnitSwitch } from '@/components/ui/UnitSwitch';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
-import { medianText } from '@/utils/prices/figures';
+
 import { HeadlineFacts } from './HeadlineFacts';
 import { HeadlineNotes } from './HeadlineNotes';
+import { UnitPrice } from './UnitPrice';
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
   caption: { columnGap: space.sm },
 });
 
+// Made once, so that a new figure does not draw it again.
 const UNIT_SWITCH = (
   <View>
     <UnitSwitch />
@@ -39,32 +40,31 @@ export function Headline({
   const { latest, lastKnown } = prices;
   return (
     <Column gap="sm" testID="headline">
-      <Row style={styles.top}>
-        <Column fill gap="none">
-          <Row wrap gap="none" style={styles.caption}>
-            <Text variant="small" color="secondary">
-              {latest
-                ? t('prices.headline.caption', {
-                    month: format.month(month),
-                    count: latest.sampleCount,
-                  })
-                : format.month(month)}
-            </Text>
-            {latest?.provisional && (
-              <Tag tone="caution" label={t('prices.provisional')} />
-            )}
-          </Row>
-          {latest ? (
-            <Text variant="display">
-              {medianText(latest, format)}
-              <Text color="secondary">/{format.unitSymbol}</Text>
-            </Text>
-          ) : (
-            <Text variant="title">{t('prices.noData')}</Text>
+      <Column gap="none">
+        <Row wrap gap="none" style={styles.caption}>
+          <Text variant="small" color="secondary">
+            {latest
+              ? t('prices.headline.caption', {
+                  month: format.month(month),
+                  count: latest.sampleCount,
+                })
+              : format.month(month)}
+          </Text>
+          {prices.series.at(-1)?.provisional && (
+            <Tag tone="caution" label={t('prices.provisional')} />
           )}
-        </Column>
-        {UNIT_SWITCH}
-      </Row>
+        </Row>
+        <Row>
+          <Column fill>
+            {latest ? (
+              <UnitPrice figure={latest} variant="display" />
+            ) : (
+              <Text variant="title">{t('prices.noData')}</Text>
+            )}
+          </Column>
+          {UNIT_SWITCH}
+        </Row>
+      </Column>
       {!latest && lastKnown?.medianPerM2 != null && (
         <Text variant="small">
           {t('prices.headline.lastKnown', {

@@ -7,7 +7,12 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
-import { isThin, middleHalfText, roughly } from '@/utils/prices/figures';
+import {
+  hasSpread,
+  isThin,
+  middleHalfText,
+  roughly,
+} from '@/utils/prices/figures';
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
@@ -49,10 +54,16 @@ function ChangeFact({
         {label}
       </Text>
       <Row wrap gap="none" style={styles.change}>
-        <ChangeLabel percent={change?.percent} />
-        {!change?.beyondNoise && (
+        {change ? (
+          <ChangeLabel percent={change.percent} />
+        ) : (
+          <Text variant="small" color="secondary">
+            {t('common.change.unknown')}
+          </Text>
+        )}
+        {change && !change.beyondNoise && (
           <Text variant="caption" color="secondary">
-            {t(change ? 'prices.headline.noise' : 'prices.headline.noChange')}
+            {t('prices.headline.noise')}
           </Text>
         )}
       </Row>
@@ -87,9 +98,11 @@ export function HeadlineFacts({ prices }: { prices: Prices }): ReactElement {
       )}
       {basis?.medianPerM2 != null && (
         <Row wrap style={styles.pair}>
-          <Fact label={over(t('prices.headline.middleHalf'))}>
-            {middleHalfText(basis, format)}
-          </Fact>
+          {hasSpread(basis) && (
+            <Fact label={over(t('prices.headline.middleHalf'))}>
+              {middleHalfText(basis, format)}
+            </Fact>
+          )}
           {usualAreaM2 !== null && (
             <Fact label={over(t('prices.headline.usualHome'))}>
               {`${format.area(usualAreaM2)} ≈ ${format.money(roughly(basis.medianPerM2 * usualAreaM2))}`}

@@ -75,6 +75,7 @@ export function RegionMatches({
 
   return (
     <ScrollView
+      testID="region-matches"
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
 import type { PricePoint } from '@villa/domain/api/prices';
 import { pricePerUnit } from '@villa/domain/area';
+import type { TFunction } from 'i18next';
 import {
   type ValueAxis,
   gutterFor,
@@ -62,6 +63,7 @@ export function modelPriceChart(
   lines: readonly PriceLine[],
   width: number,
   format: Format,
+  t: TFunction,
 ): PriceChartModel | null {
   // The axis is worked out in the unit shown, so that it is round in pyeong too.
   const shown = (perM2: number | null | undefined): number | null =>
@@ -82,7 +84,7 @@ export function modelPriceChart(
     tick === 0 ? '0' : format.money(tick),
   );
   const mostDeals = Math.max(1, ...series.map((point) => point.sampleCount));
-  const volumeLabels = ['', format.count(mostDeals)];
+  const volumeLabels = ['', t('prices.chart.volumeTick', { deals: mostDeals })];
   const left = gutterFor([...priceLabels, ...volumeLabels]);
   const across = { left, width: width - left, count: series.length };
   const pricePlot = { ...across, top: PRICE_TOP, height: PRICE_HEIGHT };

@@ -35,14 +35,14 @@ export function medianText(
   return median == null ? NO_FIGURE : format.unitAmount(median);
 }
 
-/** One deal has no spread. */
-export function middleHalfText(
-  { p25PerM2, p75PerM2, sampleCount }: PriceFigure,
-  format: Format,
-): string {
-  return p25PerM2 === null || p75PerM2 === null || sampleCount < 2
-    ? NO_FIGURE
-    : span(format.unitAmount(p25PerM2), format.unitAmount(p75PerM2), format);
+export function hasSpread({ p25PerM2, p75PerM2 }: PriceFigure): boolean {
+  return p25PerM2 !== p75PerM2;
+}
+
+export function middleHalfText(figure: PriceFigure, format: Format): string {
+  if (!hasSpread(figure)) return NO_FIGURE;
+  const [low, high] = [figure.p25PerM2 ?? 0, figure.p75PerM2 ?? 0];
+  return span(format.unitAmount(low), format.unitAmount(high), format);
 }
 
 export interface PeriodSummary {

@@ -28,8 +28,8 @@ export function PriceChart({
   const format = useFormat();
   const { series, lines, overlayProblem } = usePriceLines(prices, view);
   const model = useMemo(
-    () => modelPriceChart(series, lines, width, format),
-    [series, lines, width, format],
+    () => modelPriceChart(series, lines, width, format, t),
+    [series, lines, width, format, t],
   );
   const tabled = useSettled(model);
   const chart = useMemo(

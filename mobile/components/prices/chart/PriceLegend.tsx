@@ -5,7 +5,7 @@ import { ChartLegend, type LegendItem } from '@/components/charts/ChartLegend';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
 import type { PriceChartModel } from '@/utils/prices/chart-model';
-import { isThin } from '@/utils/prices/figures';
+import { hasSpread, isThin } from '@/utils/prices/figures';
 
 /** Explains only the marks that this chart has. */
 export function PriceLegend({
@@ -27,11 +27,12 @@ export function PriceLegend({
       color,
       label: t('prices.chart.medianPer', { unit }),
     },
-    band !== null && {
-      mark: 'band',
-      color,
-      label: t('prices.chart.middleHalf'),
-    },
+    band !== null &&
+      series.some(hasSpread) && {
+        mark: 'band',
+        color,
+        label: t('prices.chart.middleHalf'),
+      },
     { mark: 'bar', color: grey, label: t('prices.chart.volume') },
     drawn.some(isThin) && {
       mark: 'hollow',

@@ -22,13 +22,15 @@ interface ReadoutProps {
 const useStyles = makeStyles(({ colors }) => ({
   readout: {
     paddingVertical: 6,
-    paddingLeft: space.md,
-    paddingRight: space.sm,
+    paddingLeft: 10,
+    paddingRight: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.muted,
   },
   words: { flex: 1 },
 }));
+
+const CHEVRON = <Icon name="chevron-forward" size={14} />;
 
 /** The month under the cursor, and the way to its deals. Its height never changes during a drag. */
 export function Readout({ point, onOpenDeals }: ReadoutProps): ReactElement {
@@ -36,25 +38,23 @@ export function Readout({ point, onOpenDeals }: ReadoutProps): ReactElement {
   const format = useFormat();
   const styles = useStyles();
   const caveats = caveatsOf(point, t);
+  const spread = `${t('prices.chart.middleHalf')} ${middleHalfText(point, format)}`;
+  const details = caveats.length > 0 ? caveats : [spread];
   return (
     <Touchable testID="readout" onPress={onOpenDeals} style={styles.readout}>
       <Row gap="xs">
-        <Column gap="none" style={styles.words}>
-          <Text variant="small" bold numberOfLines={1}>
-            {format.month(point.month)}
-            {point.medianPerM2 !== null && ` · ${medianText(point, format)}`}
-          </Text>
-          <Text variant="caption" color="secondary" numberOfLines={1}>
-            {caveats.length > 0
-              ? caveats.join(' · ')
-              : `${t('prices.chart.middleHalf')} ${middleHalfText(point, format)}`}
-          </Text>
-        </Column>
-        <Text variant="small" bold color="brandText">
+        <Text variant="small" bold numberOfLines={1} style={styles.words}>
+          {format.month(point.month)}
+          {point.medianPerM2 !== null && ` · ${medianText(point, format)}`}
+        </Text>
+        <Text variant="caption" bold color="brandText">
           {point.loaded && t('prices.deals', { count: point.sampleCount })}
         </Text>
-        <Icon name="chevron-forward" size={16} />
+        {CHEVRON}
       </Row>
+      <Text variant="caption" color="secondary" numberOfLines={1}>
+        {details.join(' · ')}
+      </Text>
     </Touchable>
   );
 }

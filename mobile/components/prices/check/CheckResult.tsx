@@ -34,7 +34,6 @@ function Verdict({
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
-  const about = (won: number): string => format.money(roughly(won));
   return (
     <Card
       title={t(`prices.check.${position ?? 'within'}`)}
@@ -48,7 +47,7 @@ function Verdict({
           {t('prices.check.band', { area: format.area(asked.areaM2) })}
         </Text>
         <Text variant="title" color="brandText">
-          {span(about(band.lowKRW), about(band.highKRW), format)}
+          {span(format.money(band.lowKRW), format.money(band.highKRW), format)}
         </Text>
       </Column>
       <BandGauge band={band} price={asked.price} />
@@ -64,7 +63,9 @@ function Verdict({
           {
             mark: 'square',
             color: colors.brand,
-            label: t('prices.check.middle', { price: about(band.midKRW) }),
+            label: t('prices.check.middle', {
+              price: format.money(band.midKRW),
+            }),
           },
         ]}
       />

@@ -12,7 +12,7 @@ import { Meter } from './Meter';
 interface FigureRowProps {
   label: string;
   figure: PriceFigure;
-  /** The figures shown with it. The dearest fills the bar. */
+  /** The figures shown with it. The dearest of those that are not thin fills the bar. */
   among: readonly PriceFigure[];
   isCurrent?: boolean;
 }
@@ -31,7 +31,12 @@ export function FigureRow({
   const { t } = useTranslation();
   const format = useFormat();
   const thin = isThin(figure);
-  const dearest = Math.max(...among.map(({ medianPerM2 }) => medianPerM2 ?? 0));
+  const firm = among.filter((other) => !isThin(other));
+  const dearest = Math.max(
+    ...(firm.length > 0 ? firm : among).map(
+      ({ medianPerM2 }) => medianPerM2 ?? 0,
+    ),
+  );
   const fill = isCurrent ? 'accent' : 'brand';
   return (
     <Column gap="xs" testID="figure-row">

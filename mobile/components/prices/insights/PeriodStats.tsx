@@ -1,5 +1,6 @@
 import {
   DEFAULT_SERIES_MONTHS,
+  type PriceFigure,
   type PricePoint,
   type Prices,
 } from '@villa/domain/api/prices';
@@ -7,7 +8,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatCard, StatGrid } from '@/components/ui/StatCard';
 import { useFormat } from '@/hooks/useFormat';
-import { NO_FIGURE, medianText, summarisePeriod } from '@/utils/prices/figures';
+import { NO_FIGURE, summarisePeriod } from '@/utils/prices/figures';
+import { UnitPrice } from '../UnitPrice';
+
+function priceOf(figure: PriceFigure): ReactElement {
+  return <UnitPrice figure={figure} variant="heading" />;
+}
 
 export function PeriodStats({
   prices,
@@ -30,7 +36,7 @@ export function PeriodStats({
       <StatCard
         icon="layers-outline"
         label={t('prices.stats.pooled', { months: recent?.months ?? 12 })}
-        value={recent ? medianText(recent, format) : NO_FIGURE}
+        value={recent ? priceOf(recent) : NO_FIGURE}
         caption={
           recent
             ? t('prices.deals', { count: recent.sampleCount })
@@ -48,13 +54,13 @@ export function PeriodStats({
           <StatCard
             icon="trending-up"
             label={t('prices.stats.highest', { months })}
-            value={medianText(highest, format)}
+            value={priceOf(highest)}
             caption={captionOf(highest)}
           />
           <StatCard
             icon="trending-down"
             label={t('prices.stats.lowest', { months })}
-            value={medianText(lowest, format)}
+            value={priceOf(lowest)}
             caption={captionOf(lowest)}
           />
         </>

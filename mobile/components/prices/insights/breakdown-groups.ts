@@ -36,9 +36,8 @@ function ageLabel(band: AgeBand, t: TFunction): string {
     : t('prices.breakdown.ageFrom', { from });
 }
 
-/** How the second of two rows compares with the first. Thin rows prove nothing. */
-function gapOf(
-  group: 'floor' | 'lease',
+/** How basements compare with homes above ground. Thin rows prove nothing. */
+function basementGap(
   [base, other]: BreakdownRow<string>[],
   t: TFunction,
   format: Format,
@@ -46,7 +45,7 @@ function gapOf(
   if (!base?.medianPerM2 || !other?.medianPerM2) return undefined;
   const percent = Math.round((other.medianPerM2 / base.medianPerM2 - 1) * 100);
   if (isThin(base) || isThin(other) || percent === 0) return undefined;
-  return t(`prices.breakdown.${group}${percent < 0 ? 'Lower' : 'Higher'}`, {
+  return t(`prices.breakdown.floor${percent < 0 ? 'Lower' : 'Higher'}`, {
     percent: format.percent(Math.abs(percent), 0),
   });
 }
@@ -68,14 +67,12 @@ export function breakdownGroups(
     {
       key: 'floor',
       rows: labelled(byFloor, (key) => t(`prices.breakdown.${key}`)),
-      finding: gapOf('floor', byFloor, t, format),
+      finding: basementGap(byFloor, t, format),
     },
     {
       key: 'lease',
       rows: labelled(byLease, (key) => t(`prices.breakdown.${key}`)),
-      finding: [gapOf('lease', byLease, t, format), t('prices.breakdown.cap')]
-        .filter(Boolean)
-        .join(' '),
+      finding: t('prices.breakdown.cap'),
     },
   ];
   return groups.filter(({ rows }) => rows.length > 0);
