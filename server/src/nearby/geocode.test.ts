@@ -89,6 +89,8 @@ describe('GET /geocode', () => {
       '41117',
     ]);
     expect(await codesOf('부산 수영구 광안동 1-1')).toEqual(['26500-광안동']);
+    expect(await codesOf('분당구 삼평동 681')).toEqual(['41135-삼평동']);
+    expect(await codesOf('중동 1')).toEqual([]);
     await empty.close();
   });
 

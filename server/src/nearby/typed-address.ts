@@ -1,6 +1,8 @@
 import type { LatLng } from '@villa/domain/distance';
 import {
+  CITIES,
   PROVINCES,
+  regionLabel,
   neighbourhoodNameOf,
   regionCodeOfAddress,
 } from '@villa/domain/regions';
@@ -14,6 +16,10 @@ export interface TypedAddress {
 
 const REGION_WORD = /([시도군구동읍면]|\d가)$/;
 const POSTAL_OPENING = /^(\(?\d{5}\)? |대한민국 )+/;
+// 세종 is left out: it has no districts, so any text would read as an address there.
+const OMITTED_OPENINGS = [...PROVINCES, ...CITIES]
+  .filter(({ code }) => code !== '36')
+  .map(({ code }) => regionLabel(code, 'ko'));
 
 function isRegionWord(word: string): boolean {
   return (
@@ -30,13 +36,12 @@ function regionsOpening(
 ): string[] {
   const stated = regionCodeOfAddress(text);
   if (stated) return [stated];
-  const inSomeProvince = PROVINCES
-    // 세종 has no districts, so any text would read as an address there.
-    .filter(({ code }) => code !== '36')
-    .flatMap(({ nameKo }) => regionCodeOfAddress(`${nameKo} ${text}`) ?? []);
-  const confirmed = inSomeProvince.filter((code) => known.has(code));
-  if (inSomeProvince.length > 0)
-    return confirmed.length > 0 ? confirmed : inSomeProvince;
+  const openings = /^\S+[시군구]( |$)/.test(text) ? OMITTED_OPENINGS : [];
+  const completed = openings.flatMap(
+    (opening) => regionCodeOfAddress(`${opening} ${text}`) ?? [],
+  );
+  const confirmed = completed.filter((code) => known.has(code));
+  if (completed.length > 0) return confirmed.length > 0 ? confirmed : completed;
   const [firstWord] = text.split(' ');
   return [...known.keys()].filter(
     (code) => neighbourhoodNameOf(code) === firstWord,
