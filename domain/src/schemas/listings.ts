@@ -109,10 +109,7 @@ function priceOf(field: PriceField): Joi.Schema {
 }
 
 /** Valuation needs a neighbourhood, which the address may name when the code does not. */
-export function narrowestRegion({
-  regionCode,
-  address,
-}: Pick<ListingFacts, 'regionCode' | 'address'>): string | null {
+function narrowestRegion({ regionCode, address }: ListingFacts): string | null {
   if (!regionCode || neighbourhoodNameOf(regionCode)) return regionCode;
   const named = regionCodeOfAddress(address ?? '');
   return named?.startsWith(regionCode) ? named : regionCode;

@@ -26,6 +26,9 @@ export function DealStep(): ReactElement {
           key={name}
           name={name}
           label={t(`listings.field.${name}`)}
+          {...(name === 'monthlyRent' && {
+            placeholder: t('post.rentExample'),
+          })}
         />
       ))}
       <AmountField

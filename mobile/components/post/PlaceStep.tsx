@@ -1,7 +1,11 @@
 import type { GeocodeResult } from '@villa/domain/api/nearby';
 import type { LatLng } from '@villa/domain/distance';
-import { findRegion, neighbourhoodNameOf } from '@villa/domain/regions';
-import { narrowestRegion } from '@villa/domain/schemas/listings';
+import {
+  districtCodeOf,
+  findRegion,
+  neighbourhoodNameOf,
+  regionCodeOfAddress,
+} from '@villa/domain/regions';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,10 +29,6 @@ export function PlaceStep(): ReactElement {
   // A draft from the server has no pin until one is confirmed.
   const position = pin.value ?? findRegion(region.value ?? '');
   const spotError = lat.error ?? lng.error;
-  const regionCode = narrowestRegion({
-    regionCode: region.value,
-    address: address.value,
-  });
 
   const confirm = (spot: LatLng | null): void => {
     lat.onChange(spot?.lat ?? null);
@@ -43,6 +43,14 @@ export function PlaceStep(): ReactElement {
     region.onChange(match.regionCode);
     movePin(match);
   };
+  const followAddress = (typed: string): void => {
+    const named = regionCodeOfAddress(typed) ?? '';
+    if (
+      neighbourhoodNameOf(named) &&
+      districtCodeOf(named) === districtCodeOf(region.value ?? '')
+    )
+      region.onChange(named);
+  };
 
   return (
     <>
@@ -53,16 +61,14 @@ export function PlaceStep(): ReactElement {
       />
       {position && (
         <Card>
-          <WordsField
-            name="address"
-            label={t('listings.field.address')}
-            hint={t('post.place.addressHint')}
-          />
-          {regionCode && !neighbourhoodNameOf(regionCode) && (
-            <Notice tone="caution" text={t('post.place.noNeighbourhood')} />
+          {spotError === undefined ? (
+            <Text variant="small" color="secondary">
+              {t('post.place.moveHint')}
+            </Text>
+          ) : (
+            <Notice tone="danger" text={spotError} />
           )}
           <PositionPicker position={position} onChange={movePin} />
-          {spotError !== undefined && <Notice tone="danger" text={spotError} />}
           {lat.value === null ? (
             <Button
               variant="brand"
@@ -73,9 +79,15 @@ export function PlaceStep(): ReactElement {
           ) : (
             <Notice icon="checkmark-circle" text={t('post.place.confirmed')} />
           )}
-          <Text variant="small" color="secondary">
-            {t('post.place.moveHint')}
-          </Text>
+          <WordsField
+            name="address"
+            label={t('listings.field.address')}
+            hint={t('post.place.addressHint')}
+            onChangeText={followAddress}
+          />
+          {!neighbourhoodNameOf(region.value ?? '') && (
+            <Notice tone="caution" text={t('post.place.noNeighbourhood')} />
+          )}
         </Card>
       )}
     </>

@@ -13,7 +13,8 @@ interface FieldProps<Name> {
 export function AmountField({
   name,
   ...field
-}: FieldProps<PriceField | 'moveInCost'> & { hint?: string }): ReactElement {
+}: FieldProps<PriceField | 'moveInCost'> &
+  Pick<TextFieldProps, 'hint' | 'placeholder'>): ReactElement {
   return <MoneyField {...field} {...usePostField(name)} />;
 }
 
@@ -28,7 +29,10 @@ export function WordsField({
       {...field}
       maxLength={LISTING_LIMITS[name]}
       value={value ?? ''}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        field.onChangeText?.(text);
+      }}
       error={error}
     />
   );

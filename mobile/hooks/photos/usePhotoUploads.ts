@@ -46,6 +46,7 @@ export function usePhotoUploads({ max, draftPhotos }: Options): PhotoUploads {
   const [failures, setFailures] = useState<PhotoUploads['failures']>({});
   const [problems, setProblems] = useState<PhotoProblem[]>([]);
   const [isPreparing, setPreparing] = useState(false);
+  const [sending] = useState(() => new Map<string, AbortController>());
   const isOpen = useRef(true);
   const { mutateAsync } = useMutation(photoUpload);
 
@@ -57,6 +58,7 @@ export function usePhotoUploads({ max, draftPhotos }: Options): PhotoUploads {
     );
 
   function remove(id: string): void {
+    sending.get(id)?.abort();
     setPhotos((all) => all.filter((photo) => photo.id !== id));
     void dropPhoto(id);
   }
@@ -64,21 +66,18 @@ export function usePhotoUploads({ max, draftPhotos }: Options): PhotoUploads {
   async function upload(id: string): Promise<void> {
     setPath(id, null);
     setFailures((all) => ({ ...all, [id]: undefined }));
+    const control = new AbortController();
+    sending.set(id, control);
     try {
-      setPath(id, await mutateAsync(id));
+      const path = await mutateAsync({ id, signal: control.signal });
+      if (path) setPath(id, path);
     } catch (error) {
       const refusal = refusalOf(error);
-      if (refusal) refuse(id, refusal);
-      else setFailures((all) => ({ ...all, [id]: toFailure(error) }));
+      if (!refusal)
+        return setFailures((all) => ({ ...all, [id]: toFailure(error) }));
+      report(refusal);
+      remove(id);
     }
-  }
-
-  // A photo that the user removed while it waited its turn has no file either, and needs no notice.
-  const removed = useRef(new Set<string>());
-  function refuse(id: string, refusal: UploadRefusal): void {
-    if (removed.current.has(id) || !isOpen.current) return;
-    report(refusal);
-    remove(id);
   }
 
   async function addOne(asset: ImagePickerAsset): Promise<void> {
@@ -111,6 +110,7 @@ export function usePhotoUploads({ max, draftPhotos }: Options): PhotoUploads {
   });
   const leave = useEffectEvent(() => {
     isOpen.current = false;
+    sending.forEach((control) => control.abort());
     if (!draftPhotos) for (const { id } of photos) void dropPhoto(id);
   });
   useEffect(() => {
@@ -128,10 +128,7 @@ export function usePhotoUploads({ max, draftPhotos }: Options): PhotoUploads {
     failures,
     problems,
     add,
-    remove: (id) => {
-      removed.current.add(id);
-      remove(id);
-    },
+    remove,
     moveFirst: (id) =>
       setPhotos((all) =>
         [...all].sort((a, b) => Number(b.id === id) - Number(a.id === id)),

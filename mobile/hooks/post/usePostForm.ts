@@ -104,7 +104,7 @@ export function usePostForm({ userId, listing, onSaved }: Options): PostForm {
 
   async function next(): Promise<void> {
     prepare('active');
-    const isUploading = step === 'photos' && photos.length > 0;
+    const isUploading = step === 'photos' && uploads.isPending;
     if (isUploading || (await form.trigger(STEP_FIELDS[step])))
       setStep(STEPS[STEPS.indexOf(step) + 1] ?? step);
   }

@@ -9,30 +9,38 @@ import { keptPhotoPart } from './photo-files';
 
 export type UploadRefusal = PhotoRefusal | 'file_gone';
 
+interface Upload {
+  id: string;
+  signal: AbortSignal;
+}
+
 const RETRIES = 3;
 const FIRST_RETRY_MS = 500;
 const UPLOAD_TIMEOUT_MS = 45_000;
 
 let lastUpload: Promise<unknown> = Promise.resolve();
 
-async function send(id: string): Promise<string> {
+async function send({ id, signal }: Upload): Promise<string> {
   const file = await keptPhotoPart(id);
   if (!file) throw new ApiFailure('invalid', { code: 'file_gone' });
   const form = new FormData();
   form.append('file', file);
   const { data } = await api.post<MediaResponse>('/media', form, {
+    signal,
     timeout: UPLOAD_TIMEOUT_MS,
-    // Otherwise axios declares a URL-encoded form on a phone. The platform adds the boundary.
-    headers: { 'Content-Type': 'multipart/form-data' },
   });
   return data.path;
 }
 
-/** One at a time, since twenty that share a weak signal would all time out. */
-function uploadInTurn(id: string): Promise<string> {
-  const upload = lastUpload.then(() => send(id));
-  lastUpload = upload.catch(() => undefined);
-  return upload;
+/** One at a time, since twenty that share a weak signal would all time out. Null once cancelled. */
+function uploadInTurn(upload: Upload): Promise<string | null> {
+  const path = lastUpload
+    .then(() => send(upload))
+    .catch((error: unknown) =>
+      upload.signal.aborted ? null : Promise.reject(error),
+    );
+  lastUpload = path.catch(() => undefined);
+  return path;
 }
 
 /** The cause, when sending the same photo again cannot help. */
