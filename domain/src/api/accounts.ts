@@ -1,3 +1,5 @@
+import type { Theme } from '../themes';
+
 export const ROLES = ['seeker', 'lister', 'moderator'] as const;
 export type Role = (typeof ROLES)[number];
 
@@ -18,7 +20,7 @@ export interface Profile {
   workplaceLng: number | null;
   workplaceLabel: string | null;
   interestRegions: string[];
-  interestThemes: string[];
+  interestThemes: Theme[];
   pushToken: string | null;
   notifyOptIn: boolean;
 }

@@ -2,26 +2,21 @@ import { joiResolver } from '@hookform/resolvers/joi';
 import { MAX_INTEREST_REGIONS, type User } from '@villa/domain/api/accounts';
 import { regionLabel } from '@villa/domain/regions';
 import { profileChangesSchema } from '@villa/domain/schemas/accounts';
-import { THEMES } from '@villa/domain/themes';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ThemePills } from '@/components/listings/KindPills';
 import { RegionPicker } from '@/components/regions/RegionPicker';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { Pill, PillStrip } from '@/components/ui/Pill';
+import { PillStrip } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { toggled } from '@/utils/toggle';
 import { ProfileEditor } from './ProfileEditor';
-
-function toggled(items: string[], item: string): string[] {
-  return items.includes(item)
-    ? items.filter((other) => other !== item)
-    : [...items, item];
-}
 
 export function InterestsForm({
   user: { interestRegions, interestThemes },
@@ -80,14 +75,7 @@ export function InterestsForm({
       </Card>
       <Card title={t('account.interests.themes')}>
         <PillStrip wrap>
-          {THEMES.map((theme) => (
-            <Pill
-              key={theme}
-              label={t(`listings.theme.${theme}`)}
-              selected={themes.value.includes(theme)}
-              onPress={() => themes.onChange(toggled(themes.value, theme))}
-            />
-          ))}
+          <ThemePills value={themes.value} onChange={themes.onChange} />
         </PillStrip>
       </Card>
       <RegionPicker

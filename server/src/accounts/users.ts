@@ -6,6 +6,7 @@ import type {
   User,
 } from '@villa/domain/api/accounts';
 import { addressOf } from '@villa/domain/contacts';
+import type { Theme } from '@villa/domain/themes';
 import type { Selectable } from 'kysely';
 import type { Reader, Writer } from '../db/store';
 import { notFound } from '../http/errors';
@@ -35,7 +36,7 @@ export async function readUser(db: Reader, id: string): Promise<User> {
     workplaceLng: row.workplace_lng,
     workplaceLabel: row.workplace_label,
     interestRegions: JSON.parse(row.interest_regions) as string[],
-    interestThemes: JSON.parse(row.interest_themes) as string[],
+    interestThemes: JSON.parse(row.interest_themes) as Theme[],
     pushToken: row.push_token,
     notifyOptIn: row.notify_opt_in === 1,
     rewardPoints: row.reward_points,
