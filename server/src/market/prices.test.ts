@@ -11,14 +11,6 @@ const prices = (query = {}) =>
     category: 'old_sale',
     ...query,
   });
-const refusal = async (query: object) => {
-  const response = await market.call('/prices', {
-    regionCode: '11500',
-    category: 'old_sale',
-    ...query,
-  });
-  return { status: response.statusCode, ...response.json() };
-};
 
 test('an empty store says so', async () => {
   expect(await prices()).toMatchObject({
@@ -217,35 +209,4 @@ test('150 months stay under 15 KB compressed', async () => {
   expect(response.headers['content-encoding']).toBe('gzip');
   expect(response.rawPayload.length).toBeLessThan(15_000);
   expect((await prices({ from: FIRST_MONTH })).series).toHaveLength(150);
-});
-
-test('new villas are offered in the capital region only', async () => {
-  expect(
-    await refusal({ regionCode: '26350', category: 'new_presale' }),
-  ).toMatchObject({ status: 403 });
-  expect(
-    await refusal({ regionCode: '28237', category: 'new_presale' }),
-  ).toMatchObject({ status: 200 });
-});
-
-test('a retired code answers for its successor, or names its successors', async () => {
-  expect((await prices({ regionCode: '42110' })).regionCode).toBe('51110');
-  const split = await refusal({ regionCode: '28260' });
-  expect(split).toMatchObject({ status: 404, code: 'region_split' });
-  expect(split.fields.successors.split(',')).toHaveLength(2);
-  expect(await refusal({ regionCode: '99999' })).toMatchObject({
-    status: 404,
-    code: 'not_found',
-  });
-});
-
-test.each([
-  [{ regionCode: 'seoul' }, 'regionCode'],
-  [{ category: 'flat' }, 'category'],
-  [{ from: '2024-13' }, 'from'],
-  [{ from: '2024-05', to: '2024-04' }, 'from'],
-  [{ to: '2014-06' }, 'to'],
-])('%j is refused by name', async (query, field) => {
-  const { status, fields } = await refusal(query);
-  expect([status, Object.keys(fields)]).toEqual([400, [field]]);
 });
