@@ -1,11 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { WRITE_WAIT_MS, type Reader, type Store, type Writer } from './store';
 import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 const LOCK_POLL_MS = 3;
+const KEPT_STATEMENTS = 300;
+const KEPT_SQL_LENGTH = 200_000;
 
 function connect(file: string): Database.Database {
   const connection = new Database(file);
@@ -16,7 +19,18 @@ function connect(file: string): Database.Database {
   return connection;
 }
 
-function queryBuilderOn(database: Database.Database): Writer {
+function queryBuilderOn(connection: Database.Database): Writer {
+  // Kysely prepares each query anew, which costs more than running most of them.
+  const statements = new LRUCache<string, Database.Statement>({
+    max: KEPT_STATEMENTS,
+    maxSize: KEPT_SQL_LENGTH,
+    sizeCalculation: (_statement, text): number => text.length,
+    memoMethod: (text): Database.Statement => connection.prepare(text),
+  });
+  const database: SqliteDatabase = {
+    prepare: (text) => statements.memo(text),
+    close: () => connection.close(),
+  };
   return new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
 }
 

@@ -81,7 +81,7 @@ export function addFiguresRoute<Query>(
       void reply.type('application/json; charset=utf-8');
       if (!request.headers['accept-encoding']?.includes('gzip'))
         return reply.send(answer.plain);
-      answer.gzipped ??= gzipSync(answer.plain);
+      answer.gzipped ??= gzipSync(answer.plain, { level: 3 });
       return reply.header('content-encoding', 'gzip').send(answer.gzipped);
     },
   );

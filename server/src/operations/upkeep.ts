@@ -31,7 +31,7 @@ function warmerOf(context: Context, signal: AbortSignal): () => Promise<void> {
     if (!isAtRest || version === warmed) return;
     warmed = version;
     for (const warm of [warmListings, warmTrends, warmMarket])
-      if (!signal.aborted) await warm(context);
+      if (!signal.aborted) await warm(context, signal);
   };
 }
 
