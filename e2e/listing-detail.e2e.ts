@@ -130,6 +130,9 @@ describeApp('Listing detail', (app) => {
         searchParams.get('regionCode') === '11500-화곡동' &&
         searchParams.get('category') === 'old_jeonse',
     );
+    await page.getByRole('tab', { name: 'Prices' }).waitFor();
+    await button(page, 'Back').click();
+    await button(page, 'Request consultation').waitFor();
   });
 
   it('searches the places nearby', async () => {

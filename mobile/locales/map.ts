@@ -27,7 +27,7 @@ export const ko: Translation<typeof en> = {
   you: '현재 위치',
   zoomIn: '확대',
   zoomOut: '축소',
-  empty: '이 지역에 매물이 없습니다. 지도를 축소해 보세요',
+  empty: '매물이 없습니다. 지도를 축소해 보세요',
   listings_one: '매물 {{count}}개',
   listings_other: '매물 {{count}}개',
   denied: '위치 권한이 꺼져 있습니다.',

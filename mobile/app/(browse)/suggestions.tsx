@@ -10,6 +10,7 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { Pill, PillStrip } from '@/components/ui/Pill';
 import { Tag } from '@/components/ui/Tag';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { locate, useLocation } from '@/stores/location';
 import { useUser } from '@/stores/session';
 
@@ -18,6 +19,7 @@ type Suggestion = SuggestionsResponse['items'][number];
 export default function SuggestionsScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const requireSignIn = useRequireSignIn();
   const { status, position } = useLocation();
   const query = usePagedQuery<Suggestion>({
     queryKey: [
@@ -45,7 +47,7 @@ export default function SuggestionsScreen(): ReactElement {
         <Pill
           icon="options-outline"
           label={t('listings.suggestions.setInterests')}
-          onPress={() => router.dismissTo('/me')}
+          onPress={() => requireSignIn(() => router.push('/interests'))}
         />
       </PillStrip>
       <LocationNotice onRetry={askForPosition} />

@@ -73,7 +73,12 @@ export function CompareTable({
   const facts: [string, (listing: ListingView) => ReactNode][] = [
     [
       t('listings.field.price'),
-      (listing) => <Value text={words.price(listing)} />,
+      (listing) => (
+        <Value
+          text={words.amounts(listing)}
+          note={t(`listings.dealType.${listing.dealType}`)}
+        />
+      ),
     ],
     [
       t('listings.field.areaM2'),

@@ -28,6 +28,9 @@ const useStyles = makeStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   counter: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: 2,
     borderRadius: radius.pill,
@@ -77,6 +80,11 @@ export function PhotoCarousel({
           )}
         />
       )}
+      <Text
+        variant="caption"
+        bold
+        style={styles.counter}
+      >{`${shown + 1} / ${total}`}</Text>
       {total > 1 && (
         <Row spread style={styles.controls}>
           <IconButton
@@ -86,11 +94,6 @@ export function PhotoCarousel({
             disabled={shown === 0}
             onPress={() => carousel.current?.prev()}
           />
-          <Text
-            variant="caption"
-            bold
-            style={styles.counter}
-          >{`${shown + 1} / ${total}`}</Text>
           <IconButton
             icon="chevron-forward"
             variant="floating"

@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     maxWidth: size.content,
     alignSelf: 'center',
   },
+  noHeader: { paddingVertical: space.sm },
   header: { gap: space.md, paddingVertical: space.md },
 });
 
@@ -73,7 +74,7 @@ export function PagedList<Item>({
           paddingBottom: space.lg + bottom,
         }}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <View style={header ? styles.header : styles.noHeader}>
             {header}
             <OfflineNotice query={query} />
           </View>

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 interface ListingWords {
   title: (listing: Listing) => string;
+  amounts: (prices: ListingPrices) => string;
   /** `전세 2억`, or `월세 1,000만 / 65만`. */
   price: (prices: ListingPrices) => string;
   floor: (floor: number) => string;
@@ -26,14 +27,14 @@ export function useListingWords(): ListingWords {
     t(level < 0 ? 'listings.basement' : 'listings.floor', {
       floor: Math.abs(level),
     });
+  const amounts = (prices: ListingPrices): string =>
+    format.money(headlinePrice(prices)) +
+    (prices.monthlyRent ? ` / ${format.money(prices.monthlyRent)}` : '');
   return {
     title: (listing) => listingTitle(listing, format.language),
-    price: (prices) => {
-      const rent = prices.monthlyRent
-        ? ` / ${format.money(prices.monthlyRent)}`
-        : '';
-      return `${t(`listings.dealType.${prices.dealType}`)} ${format.money(headlinePrice(prices))}${rent}`;
-    },
+    amounts,
+    price: (prices) =>
+      `${t(`listings.dealType.${prices.dealType}`)} ${amounts(prices)}`,
     floor,
     size: (listing) =>
       [

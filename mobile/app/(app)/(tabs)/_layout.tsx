@@ -1,7 +1,7 @@
 import type { BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
 import { DrawerActions } from '@react-navigation/native';
-import { router, Tabs } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, Tabs, useNavigation } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppHeader } from '@/components/navigation/AppHeader';
@@ -19,10 +19,18 @@ const TABS = [
   { route: 'me', screen: 'me', icon: 'person' },
 ] as const;
 
+// Reaches into the tab's padding, so that 마이페이지 fits a narrow phone.
+const LABEL_STYLE = { marginHorizontal: -5, maxWidth: 96 };
+
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const wide = useWideScreen();
+  const drawer = useNavigation();
+  // A link from a listing to its prices opens the tabs over it, and then Back must lead there.
+  const [isPushed] = useState(() =>
+    Boolean(drawer.getParent()?.getState().index),
+  );
 
   const header = ({
     options,
@@ -32,12 +40,20 @@ export default function TabsLayout(): ReactElement {
     <AppHeader
       title={options.title}
       left={
-        !wide && (
+        isPushed ? (
           <IconButton
-            icon="menu"
-            label={t('common.menu')}
-            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={() => drawer.getParent()?.goBack()}
           />
+        ) : (
+          !wide && (
+            <IconButton
+              icon="menu"
+              label={t('common.menu')}
+              onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+            />
+          )
         )
       }
       right={
@@ -64,6 +80,7 @@ export default function TabsLayout(): ReactElement {
             bold
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
+            style={LABEL_STYLE}
             color={focused ? 'text' : 'brandText'}
           >
             {children}

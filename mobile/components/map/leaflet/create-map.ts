@@ -17,7 +17,7 @@ export function createMap(container: HTMLElement): L.Map {
     attributionControl: false,
     zoomControl: false,
     minZoom: 6,
-    maxZoom: 19,
+    maxZoom: 21,
     zoomSnap: 0.25,
     trackResize: false,
     // Leaflet drops a move that is asked for during a zoom animation.
