@@ -1,12 +1,7 @@
 import { initParser } from 'udsv';
-import { MAX_ROW_LENGTH } from './limits';
-import {
-  RefusedFile,
-  cutOff,
-  type Decode,
-  type Row,
-  type Sheet,
-} from './sheet';
+import { MAX_LINE_BYTES } from './limits';
+import { RefusedFile, cutOff, type Row, type Sheet } from './sheet';
+import type { Text } from './text';
 
 const SEPARATORS = [',', '\t', ';', '|'];
 const BLOCK_LENGTH = 16_384;
@@ -15,8 +10,8 @@ const MAX_LINES_IN_ROW = 50;
 /** The rows of these lines. One whose quotation is still open at the end is left out. */
 type Split = (lines: readonly string[]) => string[][];
 
-function commonestSeparator(text: string): string {
-  const sample = text.slice(0, BLOCK_LENGTH);
+function commonestSeparator(text: Text): string {
+  const sample = text.read(0, BLOCK_LENGTH);
   const counts = SEPARATORS.map((separator) => sample.split(separator).length);
   return SEPARATORS[counts.indexOf(Math.max(...counts))] ?? ',';
 }
@@ -41,20 +36,20 @@ function splitter(separator: string): Split {
 }
 
 /** Whole lines, a few at a time, so that a large file is never held as cells. */
-function* blocksOf(text: string): IterableIterator<string[]> {
-  const lineEnd = text.includes('\n') ? '\n' : '\r';
-  for (let start = 0; start < text.length;) {
-    const found = text.indexOf(
+function* blocksOf({ bytes, read }: Text): IterableIterator<string[]> {
+  const lineEnd = bytes.includes('\n') ? '\n' : '\r';
+  for (let start = 0; start < bytes.length;) {
+    const found = bytes.indexOf(
       lineEnd,
-      Math.min(start + BLOCK_LENGTH, text.length - 1),
+      Math.min(start + BLOCK_LENGTH, bytes.length - 1),
     );
-    const end = found < 0 ? text.length : found;
-    const block = text.slice(start, end);
-    if (block.length > BLOCK_LENGTH + MAX_ROW_LENGTH) {
+    const end = found < 0 ? bytes.length : found;
+    if (end - start > BLOCK_LENGTH + MAX_LINE_BYTES) {
       throw new RefusedFile(
-        `It has a line of over ${MAX_ROW_LENGTH} characters, so it is not a table.`,
+        `It has a line of over ${MAX_LINE_BYTES / 1024} KB, so it is not a table.`,
       );
     }
+    const block = read(start, end);
     yield (lineEnd === '\n' ? block.replaceAll('\r', '') : block).split(
       lineEnd,
     );
@@ -63,10 +58,11 @@ function* blocksOf(text: string): IterableIterator<string[]> {
 }
 
 /** Where every cell is quoted, only a cut leaves a separator at the end of a line. */
-function lacksLastCell(text: string, separator: string): boolean {
+function lacksLastCell({ bytes, read }: Text, separator: string): boolean {
   return (
-    text.endsWith(`"${separator}`) &&
-    !new RegExp(`[${separator}][\\r\\n]`).test(text)
+    read(bytes.length - 2) === `"${separator}` &&
+    !bytes.includes(`${separator}\n`) &&
+    !bytes.includes(`${separator}\r`)
   );
 }
 
@@ -76,7 +72,7 @@ function unclosedQuote(line: number): RefusedFile {
   );
 }
 
-function* rowsOf(text: string, separator: string): IterableIterator<Row> {
+function* rowsOf(text: Text, separator: string): IterableIterator<Row> {
   const split = splitter(separator);
   let line = 1;
   let open: string[] = [];
@@ -102,12 +98,12 @@ function* rowsOf(text: string, separator: string): IterableIterator<Row> {
 }
 
 /** Text whose cells are parted by commas, tabs, semicolons or bars. */
-export function delimitedSheet(text: string, decode: Decode): Sheet {
+export function delimitedSheet(text: Text): Sheet {
   const separator = commonestSeparator(text);
   return {
     name: '',
-    decode,
-    lacksLineEnd: !/[\r\n]/.test(text.slice(-1)),
+    decode: text.decode,
+    lacksLineEnd: !/[\r\n]/.test(text.read(text.bytes.length - 1)),
     rows: () => rowsOf(text, separator),
   };
 }

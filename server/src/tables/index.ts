@@ -9,4 +9,4 @@ export {
   alreadyDecoded,
   garbled,
 } from './sheet';
-export { looksGarbled } from './text';
+export { type Text, looksGarbled } from './text';

@@ -5,7 +5,8 @@ const MB = 1024 * 1024;
 /** A year of leases for all Korea is about 60 MB as CSV. One string holds at most 512 MB. */
 export const MAX_FILE_BYTES = 480 * MB;
 export const MAX_UNPACKED_BYTES = 1024 * MB;
-export const MAX_ROW_LENGTH = 32_768;
+export const MAX_CELLS = 25_000_000;
+export const MAX_LINE_BYTES = 32 * 1024;
 /** How far down a header is looked for. */
 export const MAX_HEADER_LINE = 200;
 

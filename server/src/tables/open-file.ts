@@ -1,10 +1,10 @@
 import { readFile, stat } from 'node:fs/promises';
 import { delimitedSheet } from './delimited';
 import { MAX_FILE_BYTES, tooLarge } from './limits';
-import { RefusedFile, type Decode, type Sheet } from './sheet';
-import { readText } from './text';
+import { RefusedFile, type Sheet } from './sheet';
+import { textOf, type Text } from './text';
 
-type FileContents = { sheets: Sheet[] } | { markup: string; decode: Decode };
+type FileContents = { sheets: Sheet[] } | { markup: Text };
 
 const FILE_FAULTS: Record<string, string> = {
   ENOENT: 'There is no such file or folder.',
@@ -25,13 +25,13 @@ async function openBytes(bytes: Buffer): Promise<FileContents> {
       'It is an old (XLS) or password-protected workbook. Save it as XLSX or CSV, without a password.',
     );
   }
-  const { text, decode } = readText(bytes);
-  const opening = text.slice(0, 1024);
+  const text = textOf(bytes);
+  const opening = text.read(0, 1024);
   if (opening.includes('\0'))
     throw new RefusedFile('It is not a CSV, XLSX or XML file.');
   return /^\s*<[?!a-z]/i.test(opening)
-    ? { markup: text, decode }
-    : { sheets: [delimitedSheet(text, decode)] };
+    ? { markup: text }
+    : { sheets: [delimitedSheet(text)] };
 }
 
 async function readBytes(file: string): Promise<Buffer> {

@@ -2,12 +2,16 @@ import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
 import { alreadyDecoded, type Decode } from './sheet';
 
-const LINE_FEED = 0x0a;
-const MARKED_ENCODINGS: Record<string, string> = {
-  fffe: 'utf16le',
-  feff: 'utf16be',
-  efbb: 'utf8',
-};
+/** Bytes in which an ASCII byte that is not a letter always stands for itself, so they can be cut at any line end. */
+export interface Text {
+  bytes: Buffer;
+  read(start?: number, end?: number): string;
+  /** Finishes what `read` gave. */
+  decode: Decode;
+}
+
+const UTF8_MARK = 'efbbbf';
+const UTF16_MARKS = ['fffe', 'feff'];
 
 // Node's own 'euc-kr' decoder garbles syllables such as 똠.
 const decodeCp949: Decode = (cell) =>
@@ -15,22 +19,31 @@ const decodeCp949: Decode = (cell) =>
     ? iconv.decode(Buffer.from(cell, 'latin1'), 'cp949')
     : cell;
 
+function utf8Text(bytes: Buffer): Text {
+  return {
+    bytes,
+    read: (start, end) => bytes.toString('utf8', start, end),
+    decode: alreadyDecoded,
+  };
+}
+
 /**
- * The text of a file in UTF-8, UTF-16 or CP949. CP949 is left as one character a byte, to be decoded
- * cell by cell: no separator, quote or digit can be part of its syllables, and most cells repeat or go unread.
+ * A file in UTF-8, UTF-16 or CP949. CP949 is read as one character a byte and decoded cell by cell,
+ * since most cells repeat or go unread.
  */
-export function readText(bytes: Buffer): { text: string; decode: Decode } {
+export function textOf(bytes: Buffer): Text {
+  if (UTF16_MARKS.includes(bytes.toString('hex', 0, 2)))
+    return utf8Text(Buffer.from(iconv.decode(bytes, 'utf16')));
+  if (bytes.toString('hex', 0, 3) === UTF8_MARK)
+    return utf8Text(bytes.subarray(3));
   // The last line may be cut inside a character.
-  const wholeLines = bytes.subarray(
-    0,
-    bytes.lastIndexOf(LINE_FEED) + 1 || undefined,
-  );
-  const encoding =
-    MARKED_ENCODINGS[bytes.toString('hex', 0, 2)] ??
-    (isUtf8(wholeLines) && 'utf8');
-  return encoding
-    ? { text: iconv.decode(bytes, encoding), decode: alreadyDecoded }
-    : { text: bytes.toString('latin1'), decode: decodeCp949 };
+  if (isUtf8(bytes.subarray(0, bytes.lastIndexOf('\n') + 1 || undefined)))
+    return utf8Text(bytes);
+  return {
+    bytes,
+    read: (start, end) => bytes.toString('latin1', start, end),
+    decode: decodeCp949,
+  };
 }
 
 /** The marks that a wrong encoding leaves: replacement characters, those saved again, and runs of Latin-1 or `?`. */

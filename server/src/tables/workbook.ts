@@ -1,33 +1,6 @@
-import { Unzip, UnzipInflate } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import { MAX_UNPACKED_BYTES, tooLarge } from './limits';
+import { measureWorkbook } from './measure-workbook';
 import { RefusedFile, alreadyDecoded, type Row, type Sheet } from './sheet';
-
-// Deflate shrinks at most a thousandfold, so one step unpacks to 16 MB or less.
-const STEP_BYTES = 16_384;
-
-/** Counts what really comes out, keeping none of it: an archive's stated sizes may be absent or false. */
-function checkUnpackedSize(bytes: Buffer): void {
-  let unpacked = 0;
-  let stated = 0;
-  const archive = new Unzip((entry) => {
-    stated += entry.originalSize ?? 0;
-    entry.ondata = (error, chunk): void => {
-      if (error) throw error;
-      unpacked += chunk.length;
-    };
-    entry.start();
-  });
-  archive.register(UnzipInflate);
-  for (let start = 0; start < bytes.length; start += STEP_BYTES) {
-    archive.push(
-      bytes.subarray(start, start + STEP_BYTES),
-      start + STEP_BYTES >= bytes.length,
-    );
-    if (Math.max(stated, unpacked) > MAX_UNPACKED_BYTES)
-      throw tooLarge('Unpacked, it is', MAX_UNPACKED_BYTES);
-  }
-}
 
 function cellText(cell: unknown): string {
   return cell instanceof Date
@@ -42,7 +15,7 @@ function* rowsOf(data: readonly unknown[][]): IterableIterator<Row> {
 
 export async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
-    checkUnpackedSize(bytes);
+    measureWorkbook(bytes);
     const sheets = await readWorkbook(bytes);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,

@@ -38,7 +38,7 @@ export function readAmount(text: string): number | null {
 /** No villa has a thousand square metres, so a lone comma is a decimal one. */
 export function readArea(text: string): number | null {
   if (text === '') return 0;
-  const number = /^([+-]?(?:\d{1,6}(?:[.,]\d*)?|[.,]\d+)) ?(?:m2)?$/.exec(
+  const number = /^([+-]?(?:\d{1,9}(?:[.,]\d*)?|[.,]\d+)) ?(?:m2)?$/.exec(
     text.replace(/,(?=\d{3}\.)/, ''),
   )?.[1];
   if (number === undefined) return null;

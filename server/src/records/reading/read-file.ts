@@ -4,7 +4,7 @@ import {
   findTables,
   openFile,
   tooLarge,
-  type Decode,
+  type Text,
 } from '../../tables';
 import { parseFeedReply } from '../feed-reply';
 import { isDealHeader } from './columns';
@@ -20,13 +20,12 @@ export type FileReading =
 const MAX_REPLY_BYTES = 16 * 1024 * 1024;
 
 async function readSavedReply(
-  markup: string,
-  decode: Decode,
+  { bytes, read, decode }: Text,
   lastMonth: Month,
 ): Promise<FileReading> {
-  if (markup.length > MAX_REPLY_BYTES)
+  if (bytes.length > MAX_REPLY_BYTES)
     throw tooLarge('For a reply of the feed, it is', MAX_REPLY_BYTES);
-  const reply = await parseFeedReply(decode(markup));
+  const reply = await parseFeedReply(decode(read()));
   if (reply.kind === 'error') {
     const cause = reply.code
       ? `the feed answered with error ${reply.code}, ${reply.message}`
@@ -51,7 +50,7 @@ export async function readFile(
   try {
     const contents = await openFile(file);
     if ('markup' in contents)
-      return await readSavedReply(contents.markup, contents.decode, lastMonth);
+      return await readSavedReply(contents.markup, lastMonth);
     const readings = findTables(contents.sheets, isDealHeader).map((table) =>
       readDownload(table, lastMonth),
     );

@@ -9,7 +9,11 @@ import { readFile, type FileReading } from './read-file';
 const WORKERS = 2;
 const FILES_AHEAD = 2 * WORKERS;
 const BYTES_WORTH_WORKERS = 8 * 1024 * 1024;
-const YOUNG_HEAP_MB = 24;
+// V8 lets a heap that may pass 2 GB grow fourfold between collections, and a smaller one twofold.
+const HEAP_LIMITS = {
+  maxYoungGenerationSizeMb: 12,
+  maxOldGenerationSizeMb: 1900,
+};
 // Only the build has a worker script.
 const IS_BUILT = import.meta.url.endsWith('.js');
 
@@ -36,7 +40,7 @@ async function* readInWorkers(
       new URL('read-files.worker.js', import.meta.url),
       {
         workerData: lastMonth,
-        resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MB },
+        resourceLimits: HEAP_LIMITS,
       },
     );
     return { worker, replies: on(worker, 'message') };
