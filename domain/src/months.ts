@@ -53,11 +53,16 @@ export function daysInMonth(month: Month): number {
   return new Date(Date.UTC(yearOf(month), monthOfYear(month), 0)).getUTCDate();
 }
 
-/** The day in Korea at that instant, as `YYYY-MM-DD`. */
-export function koreanDay(instant: Date): string {
+/** What Korean clocks show at that instant, as `YYYY-MM-DDTHH:mm`. */
+export function koreanClock(instant: Date): string {
   return new Date(instant.getTime() + KOREA_OFFSET_MS)
     .toISOString()
-    .slice(0, 10);
+    .slice(0, 16);
+}
+
+/** The day in Korea at that instant, as `YYYY-MM-DD`. */
+export function koreanDay(instant: Date): string {
+  return koreanClock(instant).slice(0, 10);
 }
 
 export function koreanMonth(instant: Date): Month {

@@ -1,4 +1,4 @@
-import { koreanDay } from '@villa/domain/months';
+import { koreanClock, koreanDay } from '@villa/domain/months';
 
 const HOUR_MS = 60 * 60 * 1000;
 const CLOCK_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
@@ -9,9 +9,7 @@ export function fromKoreanClock(clock: string): string {
 }
 
 export function toKoreanClock(instant: Date | string): string {
-  return new Date(new Date(instant).getTime() + 9 * HOUR_MS)
-    .toISOString()
-    .slice(0, 16);
+  return koreanClock(new Date(instant));
 }
 
 export function isInstant(text: string): boolean {

@@ -7,7 +7,7 @@ import {
   testPhoto,
   uploadPhoto,
 } from '../testing/listings';
-import { CONSULTATION, REPORT } from '../testing/requests';
+import { CONSULTATION, REPORT } from '../testing/cases';
 import { createTestServer } from '../testing/server';
 
 const server = await createTestServer();

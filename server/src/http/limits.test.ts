@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { importDeals } from '../testing/deals';
 import { newInstallation } from '../testing/installation';
 import { postListing } from '../testing/listings';
-import { CONSULTATION } from '../testing/requests';
+import { CONSULTATION } from '../testing/cases';
 import { createTestServer } from '../testing/server';
 
 async function serverWith(settings = {}) {

@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { signIn } from '../testing/accounts';
 import { importDeals } from '../testing/deals';
 import { JEONSE_LISTING, postListing } from '../testing/listings';
-import { CONSULTATION, REPORT } from '../testing/requests';
+import { CONSULTATION, REPORT } from '../testing/cases';
 import { createTestServer } from '../testing/server';
 
 const server = await createTestServer();

@@ -2,7 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { newInstallation } from '../testing/installation';
 import { postListing } from '../testing/listings';
-import { CONSULTATION, REPORT } from '../testing/requests';
+import { CONSULTATION, REPORT } from '../testing/cases';
 
 // On PostgreSQL this covers moving there from the embedded store, and back.
 const here = process.env.TEST_DATABASE_URL ?? '';

@@ -4,7 +4,7 @@ import { sortedStatuses } from '../testing/accounts';
 import { FEED_KEY, gatewayError, startFeedMock } from '../testing/feed-mock';
 import { newInstallation } from '../testing/installation';
 import { postListing } from '../testing/listings';
-import { CONSULTATION, REPORT } from '../testing/requests';
+import { CONSULTATION, REPORT } from '../testing/cases';
 
 test('two servers on one store keep the limits, rewards and sign-in rules', async () => {
   const villa = await newInstallation();

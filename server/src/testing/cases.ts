@@ -1,6 +1,10 @@
 import type { Session } from '@villa/domain/api/accounts';
 import type { ConsultationFields } from '@villa/domain/api/consultations';
-import type { Report, Resolution } from '@villa/domain/api/reports';
+import type {
+  Report,
+  ReportFields,
+  Resolution,
+} from '@villa/domain/api/reports';
 import type { LightMyRequestResponse } from 'fastify';
 import { signIn } from './accounts';
 import type { TestServer } from './server';
@@ -13,6 +17,8 @@ export const CONSULTATION: ConsultationFields = {
   preferredTime: '평일 저녁',
   message: '주차가 되나요?',
 };
+
+export const REPORT: ReportFields = { reason: 'not_exist', detail: '' };
 
 export function consult(
   server: TestServer,
@@ -34,7 +40,7 @@ export function report(
 ): Answer {
   return server.call('POST', '/reports', {
     token,
-    body: { listingId, reason: 'not_exist', ...overrides },
+    body: { ...REPORT, listingId, ...overrides },
   });
 }
 
