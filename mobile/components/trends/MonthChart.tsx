@@ -1,13 +1,14 @@
 import type { TrendsResponse } from '@villa/domain/api/trends';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { gutterFor, valueY, type ValueAxis } from '@/components/charts/axes';
 import { ChartAxes, MONTH_AXIS_HEIGHT } from '@/components/charts/ChartAxes';
 import { ChartTable } from '@/components/charts/ChartTable';
 import type { Heights } from '@/components/charts/paths';
-import type { Plot } from '@/components/charts/plot';
+import { slotWidth, type Plot } from '@/components/charts/plot';
 import { useWords } from '@/hooks/trends/useWords';
+import { useTheme } from '@/hooks/useTheme';
 import { MonthReader, type ChartedRow } from './MonthReader';
 
 const PLOT_HEIGHT = 180;
@@ -26,6 +27,18 @@ interface MonthChartProps {
   draw: (plot: Plot, heights: Heights[]) => ReactNode;
 }
 
+/** Covers the months with no figures, so that a gap does not read as a fall to nothing. */
+function gapsPath(plot: Plot, { overall }: TrendsResponse): string {
+  const width = slotWidth(plot);
+  return overall.values
+    .map((value, index) =>
+      value === null
+        ? `M${plot.left + index * width},${plot.top}h${width}v${plot.height}h${-width}Z`
+        : '',
+    )
+    .join('');
+}
+
 /** The frame that both trend charts share: axes, a month to read by dragging, and a table for screen readers. */
 export function MonthChart({
   label,
@@ -37,6 +50,7 @@ export function MonthChart({
   draw,
 }: MonthChartProps): ReactElement {
   const { t, format } = useWords();
+  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const { months } = trends;
   const labels = axis.ticks.map(tickLabel);
@@ -75,6 +89,11 @@ export function MonthChart({
             />
             <View>
               <Svg aria-hidden width={width} height={HEIGHT}>
+                <Path
+                  d={gapsPath(plot, trends)}
+                  fill={colors.inputBorder}
+                  opacity={0.12}
+                />
                 {draw(plot, heights)}
               </Svg>
             </View>

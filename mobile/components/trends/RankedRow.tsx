@@ -56,14 +56,17 @@ export function RankedRow({
     </>
   );
 
+  if (row.total === 0) {
+    return (
+      <View accessible testID="trend-row" style={styles.row}>
+        {content}
+        <View style={styles.tick} />
+      </View>
+    );
+  }
   if (trends.dimension !== 'region') {
     return (
-      <Touchable
-        testID="trend-row"
-        {...checkbox}
-        disabled={row.total === 0}
-        style={styles.row}
-      >
+      <Touchable testID="trend-row" {...checkbox} style={styles.row}>
         {content}
         <View style={styles.tick}>{tick}</View>
       </Touchable>

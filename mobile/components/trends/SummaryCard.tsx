@@ -12,6 +12,7 @@ import {
   changePercent,
   isThinChange,
   largestBy,
+  withoutMarked,
 } from '@/utils/trends/figures';
 import { openingSentence } from '@/utils/trends/sentence';
 import { amountText } from '@/utils/trends/wording';
@@ -51,6 +52,9 @@ export function SummaryCard({
   const { t, format } = words;
   const styles = useStyles();
   const { overall, measure, months } = trends;
+  const average =
+    averageOf(withoutMarked(overall.values, trends.provisional)) ??
+    averageOf(overall.values);
   const change = changePercent(overall);
   const busiest =
     largestBy(
@@ -67,9 +71,7 @@ export function SummaryCard({
         </Stat>
         {change === null ? (
           <Stat label={t('trends.stat.average')}>
-            <Text bold>
-              {amountText(words, measure, averageOf(overall.values) ?? 0)}
-            </Text>
+            <Text bold>{amountText(words, measure, average ?? 0)}</Text>
           </Stat>
         ) : (
           <Stat label={t('trends.stat.change')}>

@@ -1,4 +1,3 @@
-import { regionLabel } from '@villa/domain/regions';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RegionPicker } from '@/components/regions/RegionPicker';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ChangeView } from '@/hooks/trends/useTrendsView';
 import { useWords } from '@/hooks/trends/useWords';
+import { ownName, parentsLabel } from '@/utils/region-names';
 import {
   paramsOf,
   type MonthRange,
@@ -40,9 +40,14 @@ export function TrendsHeader({
   const words = useWords();
   const { t, format } = words;
   const [picking, setPicking] = useState(false);
-  const region = view.regionCode
-    ? regionLabel(view.regionCode, format.language)
+  const { regionCode } = view;
+  const region = regionCode
+    ? ownName(regionCode, format.language)
     : t('trends.country');
+  const subtitle = [
+    regionCode && parentsLabel(regionCode, format.language),
+    shown ? rangeText(words, shown) : t(`trends.title.${view.dimension}`),
+  ];
 
   return (
     <GradientHeader>
@@ -61,9 +66,7 @@ export function TrendsHeader({
             </Row>
           </Touchable>
           <Text variant="small" color="onDark">
-            {shown
-              ? rangeText(words, shown)
-              : t(`trends.title.${view.dimension}`)}
+            {subtitle.filter(Boolean).join('\n')}
           </Text>
         </Column>
         <ShareButton
@@ -81,7 +84,7 @@ export function TrendsHeader({
         title={t('trends.pickRegion')}
         deepest="district"
         onClose={() => setPicking(false)}
-        onPick={(regionCode) => change({ regionCode })}
+        onPick={(picked) => change({ regionCode: picked })}
         onPickCountry={() => change({ regionCode: undefined })}
       />
     </GradientHeader>

@@ -48,6 +48,13 @@ export function largestBy<Item>(
   return [...items].sort((a, b) => sizeOf(b) - sizeOf(a))[0];
 }
 
+export function withoutMarked(
+  values: readonly (number | null)[],
+  marked: readonly boolean[],
+): (number | null)[] {
+  return values.map((value, index) => (marked[index] ? null : value));
+}
+
 export function averageOf(values: readonly (number | null)[]): number | null {
   const known = values.filter((value) => value !== null);
   return known.length > 0
@@ -60,7 +67,7 @@ export function yearAverages(
   values: readonly (number | null)[],
   marked: readonly boolean[],
 ): (number | null)[] {
-  const settled = values.map((value, index) => (marked[index] ? null : value));
+  const settled = withoutMarked(values, marked);
   return settled.map((value, index) =>
     value === null
       ? null

@@ -2,19 +2,17 @@ import { GENDERS } from '@villa/domain/api/accounts';
 import {
   DEFAULT_TREND_LIMIT,
   MEASURES_OF,
-  type TrendCounts,
   type TrendDimension,
   type TrendsQuery,
   type TrendsResponse,
 } from '@villa/domain/api/trends';
 import { AREA_BANDS, PRICE_BANDS } from '@villa/domain/bands';
 import { monthRange, type Month } from '@villa/domain/months';
+import { totalOf, type Counts } from './cube';
 import { labelsOf } from './labels';
 import type { Figures } from './load-figures';
-import { countsIn, periodOf, rangeAsked } from './period';
+import { countsIn, periodOf, rangeAsked, type Period } from './period';
 import { COUNTRY } from './scopes';
-
-type Row = TrendCounts & { key: string };
 
 /** These keep their order, and are listed even when empty. */
 const FIXED_KEYS: Partial<Record<TrendDimension, readonly string[]>> = {
@@ -23,10 +21,19 @@ const FIXED_KEYS: Partial<Record<TrendDimension, readonly string[]>> = {
   gender: GENDERS,
 };
 
-function ranked(rows: Row[]): Row[] {
-  return rows
+/** The keys with any count in the period, largest first. */
+function rankedKeys(
+  rows: ReadonlyMap<string, Counts>,
+  { firstSlot, months }: Period,
+): string[] {
+  return [...rows]
+    .map(([key, counts]) => ({
+      key,
+      total: totalOf(counts.subarray(firstSlot, firstSlot + months.length)),
+    }))
     .filter(({ total }) => total > 0)
-    .sort((a, b) => b.total - a.total || (a.key < b.key ? -1 : 1));
+    .sort((a, b) => b.total - a.total || (a.key < b.key ? -1 : 1))
+    .map(({ key }) => key);
 }
 
 /** `query.regionCode` must be a code of today. */
@@ -50,12 +57,8 @@ export function answerTrends(
   );
 
   const counts = counted.cube.rows(dimension, scope);
-  const rowOf = (key: string): Row => ({
-    key,
-    ...countsIn(period, counts.get(key), counted.withholds),
-  });
-  const fixedRows = FIXED_KEYS[dimension]?.map(rowOf);
-  const rows = fixedRows ?? ranked([...counts.keys()].map(rowOf));
+  const fixedKeys = FIXED_KEYS[dimension];
+  const keys = fixedKeys ?? rankedKeys(counts, period);
 
   return {
     dimension,
@@ -67,12 +70,12 @@ export function answerTrends(
     latestMonth,
     months: period.months,
     provisional: period.states.map((state) => state === 'marked'),
-    series: (fixedRows ?? rows.slice(0, limit)).map(({ key, ...row }) => ({
+    series: (fixedKeys ?? keys.slice(0, limit)).map((key) => ({
       key,
       ...labelsOf(dimension, key, figures.lines),
-      ...row,
+      ...countsIn(period, counts.get(key), counted.withholds),
     })),
-    seriesCount: rows.length,
+    seriesCount: keys.length,
     overall: countsIn(
       period,
       counted.cube.rows('overall', scope).get(''),

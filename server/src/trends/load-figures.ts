@@ -105,5 +105,10 @@ export async function loadFigures({ store }: Context): Promise<Figures> {
 
 /** Builds the trends ahead of the first request for them. */
 export async function warmTrends(context: Context): Promise<void> {
+  // The snapshot needs these. Taken one at a time, they let lookups in between.
+  for (const part of [readCoverage, loadNetwork, linesByNeighbourhood]) {
+    await context.store.read<unknown>(part);
+    await letOthersRun();
+  }
   await loadFigures(context);
 }

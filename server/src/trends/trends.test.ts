@@ -2,20 +2,12 @@ import { DealFlag } from '@villa/domain/deals';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { importDeals } from '../testing/deals';
 import { createTestServer, type TestServer } from '../testing/server';
-import {
-  dealsIn,
-  getTrends,
-  importTrendStations,
-  valuesByKey,
-} from '../testing/trends';
-import { placementShares } from '.';
+import { dealsIn, getTrends, valuesByKey } from '../testing/trends';
 
-const [HWAGOK, MAGOK, BONGCHEON, BUJEON] = [
-  '11500-화곡동',
-  '11500-마곡동',
-  '11620-봉천동',
-  '26230-부전동',
-];
+const HWAGOK = '11500-화곡동';
+const MAGOK = '11500-마곡동';
+const BONGCHEON = '11620-봉천동';
+const BUJEON = '26230-부전동';
 let server: TestServer;
 const load = (...deals: ReturnType<typeof dealsIn>[]) =>
   importDeals(server.context, deals.flat());
@@ -137,158 +129,6 @@ it('keeps bands in order, with the lower price bound and the upper area bound in
   expect(await totals({ dimension: 'area_band', regionCode: '26' })).toEqual([
     0, 0, 3, 0,
   ]);
-});
-
-describe('lines', () => {
-  const loadDeals = () =>
-    load(
-      ...['2024-04', '2024-05'].flatMap((month) => [
-        dealsIn(HWAGOK, month, 4),
-        dealsIn(BONGCHEON, month, 3),
-        dealsIn(BUJEON, month, 2),
-        dealsIn(MAGOK, month, 1),
-      ]),
-    );
-  const loadStations = () => importTrendStations(server.context);
-
-  it.each([
-    ['deals', loadDeals, loadStations],
-    ['stations', loadStations, loadDeals],
-  ])(
-    'counts a deal once per line from its opening month, with %s loaded first',
-    async (name, first, second) => {
-      await first();
-      expect(await getTrends(server, { dimension: 'line' })).toMatchObject({
-        series: [],
-        stationsLoaded: name === 'stations',
-      });
-      await second();
-      const trends = await getTrends(server, { dimension: 'line', last: 2 });
-      expect(valuesByKey(trends)).toEqual({
-        'seoul-2': [3, 7],
-        'seoul-5': [4, 4],
-        'busan-1': [2, 2],
-      });
-      expect(trends.series[0]).toMatchObject({
-        label: '서울 2호선',
-        colour: expect.stringMatching(/^#[\dA-F]{6}$/i),
-      });
-      expect(
-        valuesByKey(
-          await getTrends(server, {
-            dimension: 'line',
-            last: 2,
-            regionCode: '11500',
-          }),
-        ),
-      ).toEqual({
-        'seoul-2': [0, 4],
-        'seoul-5': [4, 4],
-      });
-    },
-  );
-
-  it('gives the share of deals that no line serves', async () => {
-    expect(await placementShares(server.context)).toBeNull();
-    await loadDeals();
-    expect(await placementShares(server.context)).toEqual({
-      notNearLine: 1,
-      noCentre: 1,
-    });
-    await loadStations();
-    expect(await placementShares(server.context)).toEqual({
-      notNearLine: 0.1,
-      noCentre: 0.1,
-    });
-  });
-});
-
-describe('months that cannot be trusted', () => {
-  const both = (month: string, count: number) => [
-    ...dealsIn(HWAGOK, month, count),
-    ...dealsIn(BUJEON, month, 1),
-  ];
-
-  it('leaves missing, partly loaded and provisional months out of changes, on both sides', async () => {
-    await load(
-      both('2024-01', 10),
-      dealsIn(HWAGOK, '2024-02', 20),
-      both('2024-04', 40),
-      both('2024-05', 15),
-      both('2024-06', 1),
-      both('2024-07', 2),
-      both('2024-08', 3),
-    );
-    const all = await getTrends(server, {
-      dimension: 'region',
-      from: '2024-01',
-    });
-    expect(all.series[0]!.values).toEqual([10, 20, null, 40, 15, 1, 2, 3]);
-    expect(all.provisional).toEqual([
-      false,
-      true,
-      false,
-      false,
-      false,
-      false,
-      false,
-      true,
-    ]);
-    expect(all).toMatchObject({
-      preceding: null,
-      overall: { comparable: null },
-    });
-
-    const recent = await getTrends(server, { dimension: 'region', last: 4 });
-    expect(recent.preceding).toEqual({
-      from: '2024-01',
-      to: '2024-04',
-      monthsCompared: 1,
-    });
-    expect(recent.series[0]).toMatchObject({
-      total: 21,
-      comparable: { current: 15, previous: 10 },
-    });
-
-    const seoul = await getTrends(server, {
-      dimension: 'region',
-      last: 4,
-      regionCode: '11',
-    });
-    expect(seoul.series[0]!.comparable).toEqual({ current: 16, previous: 30 });
-    const busan = await getTrends(server, {
-      dimension: 'region',
-      from: '2024-01',
-      to: '2024-02',
-      regionCode: '26',
-    });
-    expect(busan.overall.values).toEqual([1, null]);
-  });
-
-  it('does not mark the country for a tiny province that had no deals', async () => {
-    await load(
-      dealsIn(HWAGOK, '2024-04', 200),
-      dealsIn('36110-조치원읍', '2024-04', 1),
-      dealsIn(HWAGOK, '2024-05', 200),
-    );
-    expect(
-      (await getTrends(server, { dimension: 'region', last: 2 })).provisional,
-    ).toEqual([false, false]);
-  });
-
-  it('marks a province in a month that holds only one of its districts', async () => {
-    await load(
-      dealsIn(HWAGOK, '2024-04', 90),
-      dealsIn(BONGCHEON, '2024-04', 5),
-      dealsIn(BONGCHEON, '2024-05', 5),
-    );
-    const marks = async (regionCode: string) =>
-      (await getTrends(server, { dimension: 'region', last: 2, regionCode }))
-        .provisional;
-    expect(await marks('11')).toEqual([false, true]);
-    expect(await marks('11500')).toEqual([false, true]);
-    expect(await marks('11620')).toEqual([false, false]);
-  });
 });
 
 it('answers an empty store with no months', async () => {

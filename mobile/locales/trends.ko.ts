@@ -1,0 +1,146 @@
+import type { Translation } from './translation';
+import type { en } from './trends.en';
+
+export const ko: Translation<typeof en> = {
+  country: '전국',
+  changeRegion: '{{region}}, 지역 바꾸기',
+  pickRegion: '트렌드 지역 선택',
+  panel: '통계 종류',
+  tab: {
+    region: '지역',
+    line: '지하철',
+    price_band: '가격대',
+    area_band: '면적',
+    gender: '성별',
+  },
+  title: {
+    region: '인기 지역',
+    line: '지하철 노선별',
+    price_band: '가격대별',
+    area_band: '전용면적별',
+    gender: '성별 관심도',
+  },
+  measureLabel: '집계 기준',
+  measure: { sale: '매매', jeonse: '전세', interest: '관심' },
+  noun: { sale: '매매', jeonse: '전세', interest: '관심' },
+  amount: {
+    sale: '{{amount}}건',
+    jeonse: '{{amount}}건',
+    interest: '{{amount}}명',
+  },
+  gender: { f: '여성', m: '남성', unstated: '미입력' },
+  band: {
+    priceUnder: '{{high}} 미만',
+    priceOver: '{{low}} 이상',
+    areaUnder: '{{high}} 이하',
+    areaOver: '{{low}} 초과',
+    between: '{{low}}~{{high}}',
+  },
+  range: {
+    label: '조회 기간',
+    '1y': '1년',
+    '3y': '3년',
+    '5y': '5년',
+    all: '전체',
+    custom: '기간 직접 선택',
+    end: '바꿀 시점',
+    from: '{{month}}부터',
+    to: '{{month}}까지',
+    month: '월',
+    earlierYear: '이전 해',
+    laterYear: '다음 해',
+    limits: '{{first}}부터 {{last}}까지 볼 수 있습니다.',
+    apply_one: '{{count}}개월 보기',
+    apply_other: '{{count}}개월 보기',
+  },
+  sentence: {
+    leader:
+      '{{subject}} {{noun}} {{amount}}으로 가장 많았고, 전체의 {{share}}를 차지했습니다.',
+    leaderUp:
+      '{{subject}} {{noun}} {{amount}}으로 가장 많았고, 직전 기간보다 {{change}} 늘었습니다.',
+    leaderDown:
+      '{{subject}} {{noun}} {{amount}}으로 가장 많았지만, 직전 기간보다는 {{change}} 줄었습니다.',
+    tie: '{{name}} 외 {{others}}곳이 {{noun}} {{amount}}으로 공동 1위입니다.',
+    band: '{{noun}}의 {{share}}가 {{name}} 구간이었습니다.',
+    bandHeld:
+      '{{noun}}의 {{share}}가 {{name}} 구간이었고, 그 비중은 직전 기간보다 {{points}}%p 늘었습니다.',
+    bandShift:
+      '{{noun}}의 {{share}}가 {{name}} 구간이었고, 비중은 {{gainer}} 구간이 {{points}}%p로 가장 많이 늘었습니다.',
+    f: '집계된 관심의 {{share}}가 여성이었습니다.',
+    m: '집계된 관심의 {{share}}가 남성이었습니다.',
+    unstated: '집계된 관심의 {{share}}는 성별을 입력하지 않은 회원이었습니다.',
+  },
+  stat: {
+    total: { sale: '전체 매매', jeonse: '전체 전세', interest: '관심 연인원' },
+    change: '직전 기간 대비',
+    average: '월평균',
+    peak: '가장 많은 달',
+  },
+  ranking: {
+    against: '증감은 {{range}} 대비',
+    againstSome:
+      '증감은 {{range}} 대비 ({{months}}개월 중 비교 가능한 {{compared}}개월 기준)',
+    alone: '비교할 직전 기간이 없습니다',
+    share: '비중 {{share}}',
+    withheld: '비공개',
+    underFive: '5명 미만',
+    openPrices: '시세 보기',
+    chart: '{{name}} 추이 보기',
+    more: '{{rows}}개 모두 보기',
+    moreOfMany: '{{all}}곳 중 {{rows}}위까지 보기',
+    fewer: '접기',
+  },
+  history: {
+    title: '월별 추이',
+    hint: '위 목록에서 {{most}}개까지 골라 비교하세요',
+    averaged: '굵은 선은 12개월 평균입니다',
+    month: '월',
+    provisional: '잠정',
+    missing: '자료 없음',
+  },
+  mix: { title: '비중 변화', hint: '달마다 각 구간이 차지한 비중' },
+  note: {
+    missing:
+      '{{months}}개월 중 {{missing}}개월은 불러온 자료가 없습니다. 0건이 아니라 빈 구간이며, 차트에 회색으로 표시합니다.',
+    marked:
+      '신고가 더 들어올 수 있거나 일부 시·도가 빠진 달은 점선이나 옅은 색으로 표시하고 증감에서 뺍니다.',
+    provinces: '자료가 없어 집계에서 빠진 곳: {{names}}',
+    begins:
+      '{{month}}부터 집계했습니다. 관심과 성별은 공공 자료에 없어 그 이전 기록은 없습니다.',
+    line: '노선이 지나는 동네를 역이 개통한 달부터 집계합니다. 노선끼리 겹치므로 비중의 합은 100%를 넘을 수 있습니다.',
+    interest:
+      '시세를 조회하거나 매물을 열람·찜·상담한 회원을 한 달에 한 번씩 셉니다. 5명 미만인 집단은 집계에서 뺍니다.',
+    source:
+      '국토교통부 실거래가 자료를 계약일 기준으로 직접 집계한 참고용 수치입니다. 신고가 정정되면 바뀔 수 있고, 신고일 기준인 공식 통계와 다릅니다.',
+    sampleSource: '임의로 만든 샘플 데이터로 집계한 수치입니다.',
+  },
+  empty: {
+    deals: {
+      title: '아직 불러온 거래가 없습니다',
+      hint: 'rt.molit.go.kr에서 연립다세대 매매·전월세 파일을 내려받은 뒤, 서버에서 “npm start -- 폴더”를 실행하세요.',
+    },
+    stations: {
+      title: '아직 불러온 지하철역이 없습니다',
+      hint: '전국 도시철도 역사정보 파일이 필요합니다. 서버에서 “villa import 파일”로 불러오세요.',
+    },
+    interest: {
+      title: '아직 집계된 관심이 없습니다',
+      hint: '시세와 매물을 살펴본 회원 수를 셉니다. 한 달이 끝난 뒤, 5명 이상인 집단만 표시합니다.',
+    },
+    gender: {
+      title: '아직 성별 관심도가 없습니다',
+      hint: '성별은 공공 자료에 없어 앱을 이용한 회원으로 집계합니다. 5명 이상이 살펴본 첫 달이 끝나면 기록이 시작됩니다.',
+    },
+    noLines: {
+      title: '지하철 노선 자료가 없습니다',
+      hint: '이 기간에 집계된 동네 중 노선이 지나는 곳이 없습니다.',
+    },
+    nothing: {
+      title: '이 기간에는 자료가 없습니다',
+      hint: '기간을 늘리거나 더 넓은 지역을 골라 보세요.',
+    },
+    showSales: '지역별 매매 보기',
+    allMonths: '전체 기간 보기',
+    wholeCountry: '전국 보기',
+  },
+};
