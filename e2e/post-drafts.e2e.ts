@@ -73,6 +73,16 @@ describeApp('Unfinished listings', (app) => {
     expect(await switchTo(session)).toBe('');
   });
 
+  it('opens blank when the kept draft cannot be read', async () => {
+    const page = await app.open(
+      '/post',
+      signedIn(await signIn(app.server), {
+        storage: { 'villa.listing-drafts': '{"state":' },
+      }),
+    );
+    expect(await field(page, 'Sale price').inputValue()).toBe('');
+  });
+
   it('saves an incomplete draft to the server, opens it offline and publishes it later', async () => {
     const { page, mine } = await openForm();
     await fillUpToPhotos(page);

@@ -18,10 +18,15 @@ interface Drafts {
   byKey: Record<string, LocalDraft | undefined>;
 }
 
+/** A form that opened before this would overwrite the draft with its blank values. */
+export const useDraftsLoaded = create<boolean>(() => false);
+
 export const useListingDrafts = create<Drafts>()(
   persist(() => ({ byKey: {} }), {
     ...keptOnDevice<Drafts>('listing-drafts'),
     version: 1,
+    // Called after a failed read too, which zustand's own `hasHydrated` would wait on for ever.
+    onRehydrateStorage: () => () => useDraftsLoaded.setState(true),
   }),
 );
 

@@ -1,35 +1,13 @@
 import { CHOSEN_THEMES } from '@villa/domain/themes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ThemePills } from '@/components/listings/KindPills';
 import { AreaField } from '@/components/ui/AreaField';
 import { Card } from '@/components/ui/Card';
 import { NumberField } from '@/components/ui/NumberField';
-import { Pill, PillStrip } from '@/components/ui/Pill';
+import { PillStrip } from '@/components/ui/Pill';
 import { usePostField } from '@/hooks/post/usePostField';
 import { FlagField, WordsField } from './fields';
-
-function ThemePills(): ReactElement {
-  const { t } = useTranslation();
-  const { value, onChange } = usePostField('themes');
-  return (
-    <PillStrip wrap>
-      {CHOSEN_THEMES.map((theme) => (
-        <Pill
-          key={theme}
-          label={t(`listings.theme.${theme}`)}
-          selected={value.includes(theme)}
-          onPress={() =>
-            onChange(
-              value.includes(theme)
-                ? value.filter((held) => held !== theme)
-                : [...value, theme],
-            )
-          }
-        />
-      ))}
-    </PillStrip>
-  );
-}
 
 export function HomeStep(): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +39,9 @@ export function HomeStep(): ReactElement {
         )}
       </Card>
       <Card title={t('listings.field.themes')} subtitle={t('post.themesHint')}>
-        <ThemePills />
+        <PillStrip wrap>
+          <ThemePills themes={CHOSEN_THEMES} {...usePostField('themes')} />
+        </PillStrip>
       </Card>
       <Card>
         <WordsField

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useDraftsLoaded } from '@/hooks/post/useDraftsLoaded';
 import { useListingToEdit } from '@/hooks/post/useMyListings';
+import { useDraftsLoaded } from '@/stores/listing-drafts';
 import { PostSteps } from './PostSteps';
 
 interface PostEditorProps {

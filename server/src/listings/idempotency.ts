@@ -74,3 +74,16 @@ export async function createOnce(
     .execute();
   return { id, outcome: earlier ? 'changed' : 'created' };
 }
+
+/** For a deleted record, so that a form still holding its key can make a new one. */
+export async function forgetKeysOf(
+  tx: Writer,
+  userId: string,
+  recordId: string,
+): Promise<void> {
+  await tx
+    .deleteFrom('idempotency_keys')
+    .where('user_id', '=', userId)
+    .where('record_id', '=', recordId)
+    .execute();
+}

@@ -172,6 +172,15 @@ describe('drafts', () => {
     ).toBe(409);
   });
 
+  it('can be posted again under the same key once deleted', async () => {
+    const send = () =>
+      post({ status: 'draft' }, { headers: { 'idempotency-key': 'lost' } });
+    await server.call('DELETE', `/listings/${(await send()).json().id}`, {
+      token,
+    });
+    expect((await send()).statusCode).toBe(201);
+  });
+
   it('are limited in number', async () => {
     const hoarder = await signIn(server);
     const responses = await Promise.all(

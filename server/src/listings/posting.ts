@@ -11,6 +11,7 @@ import { ApiError, forbidden, notFound } from '../http/errors';
 import { validated } from '../http/validation';
 import { setListingPhotos } from '../media';
 import { canSee } from './find';
+import { forgetKeysOf } from './idempotency';
 import { markChanged } from './revisions';
 import { factColumns, factsOf } from './rows';
 import type { ListingRow } from './tables';
@@ -164,4 +165,5 @@ export async function deleteDraft(
       'Only a draft can be deleted. Close the listing instead.',
     );
   await tx.deleteFrom('listings').where('id', '=', id).execute();
+  await forgetKeysOf(tx, caller.id, id);
 }

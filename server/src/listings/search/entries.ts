@@ -1,6 +1,7 @@
 import type { ListingPrices } from '@villa/domain/api/listings';
 import type { LatLng } from '@villa/domain/distance';
 import { headlinePrice, listingTitle } from '@villa/domain/listings';
+import { LANGUAGES } from '@villa/domain/money';
 import {
   ancestorsOf,
   districtCodeOf,
@@ -79,6 +80,17 @@ const regions = new LRUCache<string, EntryRegion>({
   }),
 });
 
+/** The words of a default title, such as 투룸 전세, find a listing whatever its own title. */
+const kinds = new LRUCache<string, string, Pick<Entry, 'rooms' | 'dealType'>>({
+  max: 100,
+  memoMethod: (_key, _stale, { context }): string =>
+    LANGUAGES.map((language) =>
+      searchKey(
+        listingTitle({ ...context, title: null, regionCode: null }, language),
+      ),
+    ).join(' '),
+});
+
 export function entryOf(row: EntryRow): Entry {
   const {
     deal_type: dealType,
@@ -87,7 +99,6 @@ export function entryOf(row: EntryRow): Entry {
     monthly_rent: monthlyRent,
     rooms,
   } = row;
-  const untitled = { title: null, regionCode: null, rooms, dealType };
   return {
     id: row.id,
     lat: row.lat,
@@ -105,12 +116,9 @@ export function entryOf(row: EntryRow): Entry {
     postedAt: Date.parse(row.created_at),
     region: regions.memo(row.region_code),
     text: [
-      row.title ?? '',
-      row.address,
-      listingTitle(untitled, 'ko'),
-      listingTitle(untitled, 'en'),
-    ]
-      .map(searchKey)
-      .join(' '),
+      searchKey(row.title ?? ''),
+      searchKey(row.address),
+      kinds.memo(`${rooms} ${dealType}`, { context: { rooms, dealType } }),
+    ].join(' '),
   };
 }

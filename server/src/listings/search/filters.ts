@@ -5,7 +5,7 @@ import type { ListingSearch } from '@villa/domain/schemas/listing-search';
 import { ROOM_THEMES, type Theme } from '@villa/domain/themes';
 import { invalidInput } from '../../http/errors';
 import { searchKey } from '../../reference';
-import { themeBits, type Entry } from './entries';
+import { themeBits, type Entry, type EntryRegion } from './entries';
 import { withinReachOf } from './station-reach';
 
 export type Filter = (entry: Entry) => boolean;
@@ -55,6 +55,15 @@ function hasThemes(themes: readonly Theme[]): Filter {
     (anyOf === 0 || (entry.themeBits & anyOf) !== 0);
 }
 
+function oncePerRegion(test: (region: EntryRegion) => boolean): typeof test {
+  const answers = new Map<EntryRegion, boolean>();
+  return (region) => {
+    let answer = answers.get(region);
+    if (answer === undefined) answers.set(region, (answer = test(region)));
+    return answer;
+  };
+}
+
 function hasWords(query: string, stations: readonly Station[]): Filter[] {
   const words = new Set(
     query
@@ -69,11 +78,12 @@ function hasWords(query: string, stations: readonly Station[]): Filter[] {
     ({ name, nameEn }) => `${searchKey(name)}역 ${searchKey(nameEn)}station`,
   );
   return [...words].map((word) => {
+    const regionHasWord = oncePerRegion(({ text }) => text.includes(word));
     const isNearNamedStation = withinReachOf(
       stations.filter((_, index) => names[index]?.includes(word)),
     );
     return (entry) =>
-      entry.region.text.includes(word) ||
+      regionHasWord(entry.region) ||
       entry.text.includes(word) ||
       isNearNamedStation(entry);
   });
