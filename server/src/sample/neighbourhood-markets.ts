@@ -21,7 +21,12 @@ export interface NeighbourhoodMarket {
 }
 
 const GANGNAM: LatLng = { lat: 37.51, lng: 127.04 };
+/** Relative weights, by district or else by province. */
 const DEALS_PER_DISTRICT: Record<string, number> = {
+  '11500': 190,
+  '11380': 150,
+  '11710': 140,
+  '11350': 20,
   '11': 60,
   '28': 28,
   '41': 17,
@@ -29,6 +34,7 @@ const DEALS_PER_DISTRICT: Record<string, number> = {
   '50': 12,
   '27': 4,
   '30': 5,
+  '31': 8,
   '36': 20,
 };
 const URBAN_NAMES =
@@ -74,7 +80,9 @@ function marketsIn(
   const random = randomFor(district.code);
   const kmFromGangnam = metresBetween(district, GANGNAM) / 1000;
   const deals =
-    (DEALS_PER_DISTRICT[provinceCodeOf(district.code)] ?? 2.5) *
+    (DEALS_PER_DISTRICT[district.code] ??
+      DEALS_PER_DISTRICT[provinceCodeOf(district.code)] ??
+      2.5) *
     (isRural(district) ? 0.15 : 1) *
     random.factor(0.35);
   const price =
