@@ -1,35 +1,27 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import type { DealType } from '@villa/domain/deals';
 import { LISTING_LIMITS } from '@villa/domain/listings';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { type Control, Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AreaField } from '@/components/ui/AreaField';
-import { Button } from '@/components/ui/Button';
 import { MoneyField } from '@/components/ui/MoneyField';
 import { NumberField } from '@/components/ui/NumberField';
 import { useFormat } from '@/hooks/useFormat';
-import { type AskedHome, askedHomeSchema } from '@/utils/prices/links';
+import type { AskedHome } from '@/utils/prices/links';
 
 interface CheckFormProps {
   dealType: DealType;
-  /** What a link asked, to start from. */
-  initial: AskedHome | null;
-  onSubmit: (home: AskedHome) => void;
+  control: Control<AskedHome>;
+  onSubmit: () => void;
 }
 
 export function CheckForm({
   dealType,
-  initial,
+  control,
   onSubmit,
 }: CheckFormProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { control, handleSubmit } = useForm<AskedHome>({
-    resolver: joiResolver(askedHomeSchema),
-    defaultValues: initial ?? {},
-  });
-  const submit = (): void => void handleSubmit(onSubmit)();
   const fields = [
     {
       name: 'areaM2',
@@ -70,13 +62,12 @@ export function CheckForm({
               value={value}
               onChange={onChange}
               onBlur={onBlur}
-              onSubmitEditing={submit}
+              onSubmitEditing={onSubmit}
               error={fieldState.invalid ? rule : undefined}
             />
           )}
         />
       ))}
-      <Button label={t('prices.check.submit')} onPress={submit} />
     </>
   );
 }

@@ -36,6 +36,7 @@ function Verdict({
   const { colors } = useTheme();
   return (
     <Card
+      testID="verdict"
       title={t(`prices.check.${position ?? 'within'}`)}
       subtitle={t('prices.check.cheaper', {
         share: format.percent((shareCheaper ?? 0) * 100, 0),

@@ -1,16 +1,19 @@
+import { joiResolver } from '@hookform/resolvers/joi';
 import type { CategoryQuery } from '@villa/domain/api/prices';
 import { dealTypeOf } from '@villa/domain/categories';
 import { neighbourhoodNameOf, regionLabel } from '@villa/domain/regions';
 import { type ReactElement, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 import { RegionPicker } from '@/components/regions/RegionPicker';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useFormat } from '@/hooks/useFormat';
-import type { AskedHome } from '@/utils/prices/links';
+import { type AskedHome, askedHomeSchema } from '@/utils/prices/links';
 import { CategorySwitch } from '../CategorySwitch';
 import { SourceNote } from '../SourceNote';
 import { CheckForm } from './CheckForm';
@@ -30,6 +33,10 @@ export function PriceChecker({
 }: PriceCheckerProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
+  const { control, handleSubmit } = useForm<AskedHome>({
+    resolver: joiResolver(askedHomeSchema),
+    defaultValues: home ?? {},
+  });
   const [isPicking, setIsPicking] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const formHeight = useRef(0);
@@ -37,15 +44,19 @@ export function PriceChecker({
 
   const showResult = (): void =>
     scroller.current?.scrollTo({ y: formHeight.current });
-  const submit = (asked: AskedHome): void => {
+  const ask = (asked: AskedHome): void => {
     Keyboard.dismiss();
     // Naming the build year clears one that was given before.
     onChange({ builtYear: undefined, ...asked });
     showResult();
   };
+  const submit = (): void => void handleSubmit(ask)();
 
   return (
-    <Screen scrollRef={scroller}>
+    <Screen
+      scrollRef={scroller}
+      footer={<Button label={t('prices.check.submit')} onPress={submit} />}
+    >
       <Card
         onLayout={({ nativeEvent }) =>
           (formHeight.current = nativeEvent.layout.height)
@@ -67,7 +78,7 @@ export function PriceChecker({
         />
         <CheckForm
           dealType={dealTypeOf(market.category)}
-          initial={home}
+          control={control}
           onSubmit={submit}
         />
       </Card>

@@ -1,0 +1,150 @@
+import { beforeAll, expect, it } from 'vitest';
+import { describeApp } from './support/app';
+import { expectNoText, expectText } from './support/checks';
+import {
+  HWAGOK,
+  expectWords,
+  loadPrices,
+  part,
+  pricesOf,
+  wordsOf,
+} from './support/prices';
+import { field, press } from './support/session';
+import { choose } from './support/trends';
+
+describeApp('what stands behind a price', (app) => {
+  beforeAll(() => loadPrices(app.server));
+
+  it('lists a month’s deals with their tags and those left out, sorts them, and opens a building', async () => {
+    const page = await app.open(pricesOf(HWAGOK));
+    await part(page, 'readout').click();
+    await expectText(page, '2 deals below are left out of the figure.');
+    await choose(page, /^Price$/);
+    await expectWords(
+      page,
+      'deal',
+      /^해제빌라 .* Left out: cancelled \| 공공빌라 .* Left out: public buyer \| 한빛빌라 9차 .* Direct deal/,
+    );
+    await choose(page, /^Price$/);
+    await expectWords(
+      page,
+      'deal',
+      /^한빛빌라 1차 Hwagok-dong 100-1 · Day 1 ₩230M ₩4.6M\/m² 50 m² · Floor B1 · Built 2005 Basement/,
+    );
+
+    await press(page, 'Previous month');
+    await expectText(page, 'Median ₩4.96M/m² · 9 deals');
+    await press(page, '한빛빌라 2차');
+    await expectText(page, '65 jeonse leases');
+    await expectWords(page, 'deal', /Jeonse 2 Jun 2024 ₩199.8M .* Renewal/);
+  });
+
+  it('loads the next page at the end of the list, and explains an empty month', async () => {
+    const page = await app.open(
+      '/deals?regionCode=28237&month=2023-01&sort=price&order=asc',
+    );
+    await part(page, 'deal').first().hover();
+    await expect
+      .poll(async () => {
+        await page.mouse.wheel(0, 1500);
+        return (await wordsOf(part(page, 'deal'))).join();
+      })
+      .toContain('₩124M');
+    await press(page, 'Next month');
+    await expectText(page, /This month’s records have not been loaded/);
+  });
+
+  it('splits the figure by size, age, floor and lease, and ranks the neighbours', async () => {
+    const page = await app.open(pricesOf(HWAGOK));
+    await expectWords(page, 'breakdown', '40–60 m² 108 deals ₩4.78M');
+    await choose(page, 'Age');
+    await expectWords(page, 'breakdown', '11–20 years 108 deals');
+    await choose(page, 'Floor');
+    await expectWords(
+      page,
+      'breakdown',
+      /Basement 12 deals ₩4.38M Basements go for 9% less/,
+    );
+    await choose(page, 'Older jeonse');
+    await choose(page, 'Lease');
+    await expectWords(
+      page,
+      'breakdown',
+      /New leases 72 deals .* Renewals 36 deals .* capped at 5%/,
+    );
+
+    await choose(page, 'Older sale');
+    await expectWords(
+      page,
+      'ranking',
+      '1 Magok-dong 24 deals ₩8M 2 Hwagok-dong 108 deals ₩4.78M',
+    );
+    await press(page, 'Magok-dong');
+    await expectWords(page, 'headline', '₩8M/m²');
+    await expect
+      .poll(async () => (await part(page, 'headline').boundingBox())!.y)
+      .toBeGreaterThan(0);
+  });
+
+  it('cautions from a jeonse ratio of 80%, and never calls a lower one safe', async () => {
+    const page = await app.open(pricesOf(HWAGOK));
+    await expectWords(
+      page,
+      'jeonse-ratio',
+      /85\.0% .* Of 108 leases.* Take care with the deposit/,
+    );
+    await page.goto(`/app${pricesOf('26230')}`);
+    await expectWords(page, 'jeonse-ratio', /50\.0% .* no guarantee/);
+    await expectNoText(page, /Take care|safe/i);
+    await page.goto(`/app${pricesOf('11500-마곡동')}`);
+    await expectWords(
+      page,
+      'jeonse-ratio',
+      /Not enough data .* See Gangseo-gu/,
+    );
+  });
+
+  it('checks a price as people type it, and marks what it cannot use', async () => {
+    const page = await app.open(pricesOf(HWAGOK));
+    await press(page, 'Check a price');
+    const check = () =>
+      page.getByRole('button', { name: 'Check', exact: true }).click();
+    await field(page, 'Exclusive area').fill('5');
+    await field(page, 'Asking price').fill('비싸요');
+    await check();
+    await expectText(page, 'Enter an area from 10 m² to 300 m².');
+    await expectText(page, /Write an amount such as/);
+
+    await field(page, 'Exclusive area').fill('50');
+    await field(page, 'Asking price').fill('2억 9000');
+    await field(page, 'Build year').fill('2005');
+    await check();
+    await expectWords(
+      page,
+      'verdict',
+      /^Above the usual range 100% of 207 similar deals were cheaper .* adjusted by 1%/,
+    );
+
+    await field(page, 'Asking price').fill('230M');
+    await field(page, 'Build year').fill('');
+    await check();
+    await expectWords(
+      page,
+      'verdict',
+      /^Within the usual range .* outside it\.$/,
+    );
+
+    await field(page, 'Exclusive area').fill('120');
+    await check();
+    await expectText(page, 'Not enough data');
+  });
+
+  it('gives a deposit’s share of the likely sale value', async () => {
+    const page = await app.open(
+      '/price-check?regionCode=26230&category=old_jeonse&areaM2=50&price=90000000',
+    );
+    await expectText(page, '90.0%');
+    await expectText(page, /would likely sell for about ₩100M/);
+    await expectText(page, 'Take care with the deposit');
+  });
+});
