@@ -5,21 +5,19 @@ import { describeApp } from './support/app';
 import { expectAccessible, expectNoText, expectText } from './support/checks';
 import { addHomes, button, expectCards } from './support/neighbourhood';
 import { setApiReachable } from './support/phone';
-import { signedIn } from './support/session';
+import { signedIn, signInOnScreen } from './support/session';
+
+const favouriteSaved = (page) =>
+  page.waitForResponse(
+    (response) => response.request().method() === 'PUT' && response.ok(),
+  );
 
 describeApp('Compare, favourites and suggestions', (app) => {
   let homes;
   beforeAll(async () => void (homes = await addHomes(app.server)));
 
-  async function completeSignIn(page) {
-    await page
-      .getByRole('textbox', { name: /email/i })
-      .fill(`${crypto.randomUUID()}@example.com`);
-    await page.keyboard.press('Enter');
-    const code = page.getByRole('textbox', { name: /code/i });
-    await code.waitFor();
-    await code.fill(app.server.context.printed.at(-1).slice(-6));
-  }
+  const completeSignIn = (page) =>
+    signInOnScreen(page, app.server, `${crypto.randomUUID()}@example.com`);
 
   it('compares three listings, added from the map and their pages, and refuses a fourth', async () => {
     const page = await app.open('/compare', { position: fromHwagok(0, -300) });
@@ -52,9 +50,10 @@ describeApp('Compare, favourites and suggestions', (app) => {
   it('saves a favourite after the sign-in that the heart asked for', async () => {
     const page = await app.open(`/listing/${homes.sale.id}`);
     await button(page, 'Save to favourites').click();
+    const saved = favouriteSaved(page);
     await completeSignIn(page);
+    await saved;
     await button(page, 'Remove from favourites').waitFor();
-    await page.waitForResponse(/\/me\/favourites\?/);
     await page.goto('/app/favourites');
     await expectCards(page, ['sale']);
     await button(page, 'Remove from favourites').click();
@@ -67,9 +66,7 @@ describeApp('Compare, favourites and suggestions', (app) => {
     await expectText(page, 'Not enough data');
     await app.server.call('POST', '/auth/signout', { token: session.token });
     await button(page, 'Save to favourites').click();
-    const saved = page.waitForResponse(
-      (response) => response.request().method() === 'PUT' && response.ok(),
-    );
+    const saved = favouriteSaved(page);
     await completeSignIn(page);
     await saved;
     await button(page, 'Remove from favourites').waitFor();
