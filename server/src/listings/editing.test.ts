@@ -1,0 +1,123 @@
+import { describe, expect, it } from 'vitest';
+import { signIn } from '../testing/accounts';
+import { startLister } from '../testing/lister';
+import { hideListing, restoreListing } from '.';
+
+const { server, token, post, patch, read } = await startLister();
+const moderate = (action, id) =>
+  server.context.store.write((tx) => action(tx, id, server.context.now()));
+
+describe('editing', () => {
+  it('changes only what is sent, and drops the prices and themes of a former deal type', async () => {
+    const { id } = (
+      await post({ title: '밝은 집', moveInCost: 5_000_000 })
+    ).json();
+    expect(
+      (await patch(id, { dealType: 'sale' })).json().fields,
+    ).toHaveProperty('salePrice');
+    expect(
+      (
+        await patch(id, { dealType: 'sale', salePrice: 3e8, moveInCost: null })
+      ).json(),
+    ).toMatchObject({
+      title: '밝은 집',
+      salePrice: 3e8,
+      deposit: null,
+      moveInCost: null,
+      themes: ['two_rooms'],
+    });
+  });
+
+  it('is for the owner alone', async () => {
+    const { id } = (await post()).json();
+    for (const role of ['seeker', 'moderator'] as const) {
+      const other = await signIn(server, { role });
+      expect(
+        (await patch(id, { status: 'closed' }, other.token)).statusCode,
+      ).toBe(403);
+    }
+  });
+
+  it('closes and reopens, but never goes back to a draft', async () => {
+    const { id } = (await post()).json();
+    await patch(id, { status: 'closed' });
+    expect((await patch(id, { rooms: 1 })).json().status).toBe('closed');
+    expect((await read(id)).json().status).toBe('closed');
+    expect((await patch(id, { status: 'draft' })).statusCode).toBe(409);
+    expect((await patch(id, { status: 'active' })).json().status).toBe(
+      'active',
+    );
+  });
+
+  it('cannot lift a hiding, by any change of status', async () => {
+    const { id } = (await post()).json();
+    await moderate(hideListing, id);
+    const [stranger, moderator] = [
+      await signIn(server),
+      await signIn(server, { role: 'moderator' }),
+    ];
+    expect((await patch(id, { status: 'active' })).statusCode).toBe(403);
+    expect(
+      (await patch(id, { status: 'closed', rooms: 1 })).json(),
+    ).toMatchObject({ status: 'hidden', rooms: 1 });
+    for (const path of [id, `${id}/valuation`]) {
+      const seen = await Promise.all(
+        [undefined, stranger.token, token, moderator.token].map((as) =>
+          read(path, as),
+        ),
+      );
+      expect(seen.map(({ statusCode }) => statusCode)).toEqual([
+        404, 404, 200, 200,
+      ]);
+    }
+    await moderate(restoreListing, id);
+    expect((await read(id)).json().status).toBe('closed');
+  });
+});
+
+describe('favourites', () => {
+  it('belong to one user, keep a closed listing and withhold a hidden one', async () => {
+    const seeker = await signIn(server);
+    const call = (method, path = '') =>
+      server.call(method, `/me/favourites${path}`, { token: seeker.token });
+    const [closed, hidden, draft] = await Promise.all(
+      [{}, {}, { status: 'draft' }].map(
+        async (changes) => (await post(changes)).json().id,
+      ),
+    );
+    for (const id of [closed, closed, hidden])
+      expect((await call('PUT', `/${id}`)).statusCode).toBe(204);
+    expect((await call('PUT', `/${draft}`)).statusCode).toBe(404);
+    await patch(closed, { status: 'closed' });
+    await moderate(hideListing, hidden);
+
+    expect((await call('GET')).json()).toMatchObject({
+      total: 1,
+      items: [{ id: closed, status: 'closed', isFavourite: true }],
+    });
+    expect((await read(closed, token)).json().isFavourite).toBe(false);
+    await call('DELETE', `/${closed}`);
+    expect((await call('GET')).json().total).toBe(0);
+  });
+
+  it('count as interest, as a view by anyone but the owner does', async () => {
+    const { id, ownerId } = (await post({ regionCode: '11440-망원동' })).json();
+    const [viewer, saver] = [await signIn(server), await signIn(server)];
+    await Promise.all([read(id), read(id, token), read(id, viewer.token)]);
+    await server.call('PUT', `/me/favourites/${id}`, { token: saver.token });
+    const interested = async () =>
+      (
+        await server.context.store.db
+          .selectFrom('interest_events')
+          .select('user_id')
+          .where('region_code', '=', '11440-망원동')
+          .execute()
+      )
+        .map((row) => row.user_id)
+        .sort();
+    await expect
+      .poll(interested)
+      .toEqual([viewer.user.id, saver.user.id].sort());
+    expect(await interested()).not.toContain(ownerId);
+  });
+});
