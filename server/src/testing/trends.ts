@@ -8,6 +8,11 @@ import { signIn } from './accounts';
 import { HEADERS, importRows } from './reference';
 import type { TestServer } from './server';
 
+export const HWAGOK = '11500-화곡동';
+export const MAGOK = '11500-마곡동';
+export const BONGCHEON = '11620-봉천동';
+export const BUJEON = '26230-부전동';
+
 export async function getTrends(
   server: TestServer,
   query: TrendsQuery,

@@ -1,7 +1,10 @@
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { importDeals } from '../testing/deals';
-import { createTestServer, type TestServer } from '../testing/server';
+import { describe, expect, it } from 'vitest';
+import { useMarket } from '../testing/market';
 import {
+  BONGCHEON,
+  BUJEON,
+  HWAGOK,
+  MAGOK,
   dealsIn,
   getTrends,
   importTrendStations,
@@ -9,19 +12,9 @@ import {
 } from '../testing/trends';
 import { placementShares } from '.';
 
-const HWAGOK = '11500-화곡동';
-const MAGOK = '11500-마곡동';
-const BONGCHEON = '11620-봉천동';
-const BUJEON = '26230-부전동';
-let server: TestServer;
+const market = useMarket();
 const load = (...deals: ReturnType<typeof dealsIn>[]) =>
-  importDeals(server.context, deals.flat());
-
-beforeEach(async () => {
-  server = await createTestServer();
-  server.context.setNow('2024-09-15T00:00:00Z');
-});
-afterEach(() => server.close());
+  market.load(deals.flat());
 
 describe('lines', () => {
   const loadDeals = () =>
@@ -33,7 +26,7 @@ describe('lines', () => {
         dealsIn(MAGOK, month, 1),
       ]),
     );
-  const loadStations = () => importTrendStations(server.context);
+  const loadStations = () => importTrendStations(market.server().context);
 
   it.each([
     ['deals', loadDeals, loadStations],
@@ -42,12 +35,17 @@ describe('lines', () => {
     'counts a deal once per line from its opening month, with %s loaded first',
     async (name, first, second) => {
       await first();
-      expect(await getTrends(server, { dimension: 'line' })).toMatchObject({
+      expect(
+        await getTrends(market.server(), { dimension: 'line' }),
+      ).toMatchObject({
         series: [],
         stationsLoaded: name === 'stations',
       });
       await second();
-      const trends = await getTrends(server, { dimension: 'line', last: 2 });
+      const trends = await getTrends(market.server(), {
+        dimension: 'line',
+        last: 2,
+      });
       expect(valuesByKey(trends)).toEqual({
         'seoul-2': [3, 7],
         'seoul-5': [4, 4],
@@ -59,7 +57,7 @@ describe('lines', () => {
       });
       expect(
         valuesByKey(
-          await getTrends(server, {
+          await getTrends(market.server(), {
             dimension: 'line',
             last: 2,
             regionCode: '11500',
@@ -73,14 +71,14 @@ describe('lines', () => {
   );
 
   it('gives the share of deals that no line serves', async () => {
-    expect(await placementShares(server.context)).toBeNull();
+    expect(await placementShares(market.server().context)).toBeNull();
     await loadDeals();
-    expect(await placementShares(server.context)).toEqual({
+    expect(await placementShares(market.server().context)).toEqual({
       notNearLine: 1,
       noCentre: 1,
     });
     await loadStations();
-    expect(await placementShares(server.context)).toEqual({
+    expect(await placementShares(market.server().context)).toEqual({
       notNearLine: 0.1,
       noCentre: 0.1,
     });

@@ -1,20 +1,17 @@
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { importDeals } from '../testing/deals';
-import { createTestServer, type TestServer } from '../testing/server';
-import { dealsIn, getTrends } from '../testing/trends';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { useMarket } from '../testing/market';
+import {
+  BONGCHEON,
+  BUJEON,
+  HWAGOK,
+  dealsIn,
+  getTrends,
+} from '../testing/trends';
 
-const HWAGOK = '11500-화곡동';
-const BONGCHEON = '11620-봉천동';
-const BUJEON = '26230-부전동';
-let server: TestServer;
+const market = useMarket();
 const load = (...deals: ReturnType<typeof dealsIn>[]) =>
-  importDeals(server.context, deals.flat());
-
-beforeEach(async () => {
-  server = await createTestServer();
-  server.context.setNow('2024-09-15T00:00:00Z');
-});
-afterEach(() => server.close());
+  market.load(deals.flat());
+beforeEach(() => market.setNow('2024-09-15T00:00:00Z'));
 
 describe('months that cannot be trusted', () => {
   const both = (month: string, count: number) => [
@@ -32,7 +29,7 @@ describe('months that cannot be trusted', () => {
       both('2024-07', 2),
       both('2024-08', 3),
     );
-    const all = await getTrends(server, {
+    const all = await getTrends(market.server(), {
       dimension: 'region',
       from: '2024-01',
     });
@@ -52,7 +49,10 @@ describe('months that cannot be trusted', () => {
       overall: { comparable: null },
     });
 
-    const recent = await getTrends(server, { dimension: 'region', last: 4 });
+    const recent = await getTrends(market.server(), {
+      dimension: 'region',
+      last: 4,
+    });
     expect(recent.preceding).toEqual({
       from: '2024-01',
       to: '2024-04',
@@ -63,13 +63,13 @@ describe('months that cannot be trusted', () => {
       comparable: { current: 15, previous: 10 },
     });
 
-    const seoul = await getTrends(server, {
+    const seoul = await getTrends(market.server(), {
       dimension: 'region',
       last: 4,
       regionCode: '11',
     });
     expect(seoul.series[0]!.comparable).toEqual({ current: 16, previous: 30 });
-    const busan = await getTrends(server, {
+    const busan = await getTrends(market.server(), {
       dimension: 'region',
       from: '2024-01',
       to: '2024-02',
@@ -85,7 +85,8 @@ describe('months that cannot be trusted', () => {
       dealsIn(HWAGOK, '2024-05', 200),
     );
     expect(
-      (await getTrends(server, { dimension: 'region', last: 2 })).provisional,
+      (await getTrends(market.server(), { dimension: 'region', last: 2 }))
+        .provisional,
     ).toEqual([false, false]);
   });
 
@@ -96,8 +97,13 @@ describe('months that cannot be trusted', () => {
       dealsIn(BONGCHEON, '2024-05', 5),
     );
     const marks = async (regionCode: string) =>
-      (await getTrends(server, { dimension: 'region', last: 2, regionCode }))
-        .provisional;
+      (
+        await getTrends(market.server(), {
+          dimension: 'region',
+          last: 2,
+          regionCode,
+        })
+      ).provisional;
     expect(await marks('11')).toEqual([false, true]);
     expect(await marks('11500')).toEqual([false, true]);
     expect(await marks('11620')).toEqual([false, false]);

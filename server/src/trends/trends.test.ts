@@ -1,22 +1,20 @@
 import { DealFlag } from '@villa/domain/deals';
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { importDeals } from '../testing/deals';
-import { createTestServer, type TestServer } from '../testing/server';
-import { dealsIn, getTrends, valuesByKey } from '../testing/trends';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { useMarket } from '../testing/market';
+import {
+  BONGCHEON,
+  BUJEON,
+  HWAGOK,
+  MAGOK,
+  dealsIn,
+  getTrends,
+  valuesByKey,
+} from '../testing/trends';
 
-const HWAGOK = '11500-화곡동';
-const MAGOK = '11500-마곡동';
-const BONGCHEON = '11620-봉천동';
-const BUJEON = '26230-부전동';
-let server: TestServer;
+const market = useMarket();
 const load = (...deals: ReturnType<typeof dealsIn>[]) =>
-  importDeals(server.context, deals.flat());
-
-beforeEach(async () => {
-  server = await createTestServer();
-  server.context.setNow('2024-09-15T00:00:00Z');
-});
-afterEach(() => server.close());
+  market.load(deals.flat());
+beforeEach(() => market.setNow('2024-09-15T00:00:00Z'));
 
 describe('regions', () => {
   beforeEach(() =>
@@ -33,7 +31,7 @@ describe('regions', () => {
   );
 
   it('ranks districts by market sales, and keeps the whole total when the list is cut', async () => {
-    const trends = await getTrends(server, {
+    const trends = await getTrends(market.server(), {
       dimension: 'region',
       from: '2024-05',
       limit: 2,
@@ -62,13 +60,17 @@ describe('regions', () => {
   ])('narrows to %s', async (regionCode, expected) => {
     expect(
       valuesByKey(
-        await getTrends(server, { dimension: 'region', last: 1, regionCode }),
+        await getTrends(market.server(), {
+          dimension: 'region',
+          last: 1,
+          regionCode,
+        }),
       ),
     ).toEqual(expected);
   });
 
   it('runs from 2014-07 to the latest month of the measure', async () => {
-    const jeonse = await getTrends(server, {
+    const jeonse = await getTrends(market.server(), {
       dimension: 'region',
       measure: 'jeonse',
       from: '2009-01',
@@ -85,19 +87,22 @@ describe('regions', () => {
       ),
     ).toEqual([118, 118, 118]);
     expect(
-      await getTrends(server, { dimension: 'region', last: 500 }),
+      await getTrends(market.server(), { dimension: 'region', last: 500 }),
     ).toMatchObject({ from: '2014-07', to: '2024-05' });
   });
 
   it('never reaches the running month', async () => {
     expect(
-      await getTrends(server, { dimension: 'region', to: '9999-12' }),
+      await getTrends(market.server(), { dimension: 'region', to: '9999-12' }),
     ).toMatchObject({ to: '2024-08' });
   });
 
   it('answers a retired code for its successor', async () => {
     expect(
-      await getTrends(server, { dimension: 'region', regionCode: '42' }),
+      await getTrends(market.server(), {
+        dimension: 'region',
+        regionCode: '42',
+      }),
     ).toMatchObject({
       regionCode: '51',
       series: [],
@@ -106,10 +111,10 @@ describe('regions', () => {
   });
 
   it('shows a new import without a restart', async () => {
-    await getTrends(server, { dimension: 'region' });
+    await getTrends(market.server(), { dimension: 'region' });
     await load(dealsIn(HWAGOK, '2024-06', 9));
     expect(
-      (await getTrends(server, { dimension: 'region' })).series[0],
+      (await getTrends(market.server(), { dimension: 'region' })).series[0],
     ).toMatchObject({ key: '11500', total: 13 });
   });
 });
@@ -121,7 +126,7 @@ it('keeps bands in order, with the lower price bound and the upper area bound in
     dealsIn(BUJEON, '2024-05', 3, { price: 700_000_000, areaM2: 85 }),
   );
   const totals = async (query: Parameters<typeof getTrends>[1]) =>
-    (await getTrends(server, query)).series.map(({ total }) => total);
+    (await getTrends(market.server(), query)).series.map(({ total }) => total);
   expect(await totals({ dimension: 'price_band', limit: 1 })).toEqual([
     1, 2, 0, 0, 0, 0, 3,
   ]);
@@ -132,12 +137,16 @@ it('keeps bands in order, with the lower price bound and the upper area bound in
 });
 
 it('answers an empty store with no months', async () => {
-  expect(await getTrends(server, { dimension: 'region' })).toMatchObject({
+  expect(
+    await getTrends(market.server(), { dimension: 'region' }),
+  ).toMatchObject({
     latestMonth: null,
     months: [],
     series: [],
   });
-  expect(await getTrends(server, { dimension: 'gender' })).toMatchObject({
+  expect(
+    await getTrends(market.server(), { dimension: 'gender' }),
+  ).toMatchObject({
     measure: 'interest',
     firstMonth: null,
     months: [],
@@ -155,7 +164,7 @@ it.each([
   ['dimension=region&limit=501', 'limit'],
   [`dimension=region&regionCode=${encodeURIComponent(HWAGOK)}`, 'regionCode'],
 ])('refuses ?%s and names %s', async (query, field) => {
-  const response = await server.app.inject(`/trends?${query}`);
+  const response = await market.server().app.inject(`/trends?${query}`);
   expect([response.statusCode, Object.keys(response.json().fields)]).toEqual([
     400,
     [field],
@@ -164,7 +173,7 @@ it.each([
 
 it('answers 404 for an unknown region', async () => {
   expect(
-    (await server.app.inject('/trends?dimension=region&regionCode=99'))
+    (await market.server().app.inject('/trends?dimension=region&regionCode=99'))
       .statusCode,
   ).toBe(404);
 });

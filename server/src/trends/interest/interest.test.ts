@@ -5,6 +5,9 @@ import { signIn } from '../../testing/accounts';
 import { importDeals } from '../../testing/deals';
 import { createTestServer, type TestServer } from '../../testing/server';
 import {
+  BONGCHEON,
+  HWAGOK,
+  MAGOK,
   dealsIn,
   getTrends,
   importTrendStations,
@@ -13,11 +16,6 @@ import {
 } from '../../testing/trends';
 import { REGIONS_PER_PERSON } from './record';
 
-const [HWAGOK, MAGOK, BONGCHEON] = [
-  '11500-화곡동',
-  '11500-마곡동',
-  '11620-봉천동',
-];
 // Midnight in Korea.
 const [LAST_SECOND_OF_APRIL, FIRST_OF_MAY] = [
   '2024-04-30T14:59:59Z',
