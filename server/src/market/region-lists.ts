@@ -11,7 +11,7 @@ import {
   neighbourhoodCode,
 } from '@villa/domain/regions';
 import { invalidInput } from '../http/errors';
-import type { Coverage } from '../statistics';
+import type { NeighbourhoodCounts } from '../statistics';
 import { nameOf, regionOf, requireRegion } from './region';
 
 function nodeOf(region: Region): RegionNode {
@@ -23,10 +23,10 @@ export function regionTree(): RegionTree {
 }
 
 export function countedNeighbourhoods(
-  coverage: Coverage,
+  known: NeighbourhoodCounts,
   districtCode: string,
 ): CountedRegion[] {
-  return [...coverage.neighbourhoodsOf(districtCode)]
+  return [...(known.get(districtCode) ?? [])]
     .flatMap(([name, dealCount]) => {
       const region = regionOf(neighbourhoodCode(districtCode, name));
       return region ? [{ ...nameOf(region), dealCount }] : [];
@@ -35,11 +35,11 @@ export function countedNeighbourhoods(
 }
 
 export function neighbourhoodsOf(
-  coverage: Coverage,
+  known: NeighbourhoodCounts,
   regionCode: string,
 ): Neighbourhoods {
   const { code, level } = requireRegion(regionCode);
   if (level !== 'district')
     throw invalidInput({ regionCode: 'regionCode must be a district' });
-  return { regionCode: code, items: countedNeighbourhoods(coverage, code) };
+  return { regionCode: code, items: countedNeighbourhoods(known, code) };
 }

@@ -12,6 +12,7 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
 import { addFiguresRoute } from '../http/figures-route';
+import { readNeighbourhoodCounts } from '../statistics';
 import { breakdownOf } from './breakdown';
 import { buildingHistory } from './building-history';
 import { jeonseRatioOf } from './jeonse-ratio';
@@ -49,7 +50,8 @@ export function addMarketRoutes(app: FastifyInstance, context: Context): void {
     '/regions/neighbourhoods',
     "A district's neighbourhoods",
     regionQuerySchema,
-    ({ coverage }, { regionCode }) => neighbourhoodsOf(coverage, regionCode),
+    async ({ db }, { regionCode }) =>
+      neighbourhoodsOf(await readNeighbourhoodCounts(db), regionCode),
   );
   addFiguresRoute(app, context, {
     url: '/regions/search',

@@ -2,7 +2,7 @@ import type { CategoryQuery } from '@villa/domain/api/prices';
 import { categoriesOffered } from '@villa/domain/categories';
 import { CITIES, DISTRICTS, PROVINCES } from '@villa/domain/regions';
 import type { Context } from '../context';
-import { readCoverage } from '../statistics';
+import { readNeighbourhoodCounts } from '../statistics';
 import { breakdownOf } from './breakdown';
 import { jeonseRatioOf } from './jeonse-ratio';
 import { type Market, openMarket } from './market';
@@ -42,9 +42,9 @@ async function* warmingSteps({ store, now }: Context): AsyncGenerator<Step> {
   for (const { code } of DISTRICTS)
     yield () => index.fetch(code, { context: store.db });
 
-  const coverage = await store.read(readCoverage);
+  const known = await store.read(readNeighbourhoodCounts);
   for (const district of DISTRICTS)
-    for (const { code } of countedNeighbourhoods(coverage, district.code))
+    for (const { code } of countedNeighbourhoods(known, district.code))
       yield* eachCategory(code, pricesOf);
 }
 

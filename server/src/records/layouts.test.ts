@@ -76,7 +76,7 @@ describe('one reader for every way of saving a download', () => {
     ['carriage returns', csvOf(TABLE, { lineEnd: '\r' })],
     ['columns moved', TABLE.map((row) => row.toReversed())],
     [
-      'a title, blank rows, a repeated header and a note',
+      'a title, blank rows, a repeated header, a total and a note',
       [
         ['5월 매매'],
         [],
@@ -86,6 +86,7 @@ describe('one reader for every way of saving a download', () => {
         ['', ''],
         HEADER,
         ...ROWS.slice(1),
+        HEADER.map((_, at) => (at === 0 ? '합계' : '999')),
         ['출처: 국토교통부'],
       ],
     ],

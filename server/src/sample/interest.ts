@@ -8,7 +8,10 @@ import {
 import { DISTRICTS, neighbourhoodCode } from '@villa/domain/regions';
 import type { Context } from '../context';
 import { bumpFiguresVersion } from '../db/figures-version';
-import { readCoverage, type Coverage } from '../statistics';
+import {
+  readNeighbourhoodCounts,
+  type NeighbourhoodCounts,
+} from '../statistics';
 import { storeInterestMonth, type Visit } from '../trends';
 import { randomFor, type Random } from './random';
 
@@ -20,10 +23,10 @@ const NEIGHBOURHOODS = 400;
 
 /** The busiest neighbourhoods, each with its share of the visits. */
 function popularPlaces(
-  coverage: Coverage,
+  known: NeighbourhoodCounts,
 ): { regionCode: string; share: number }[] {
   const places = DISTRICTS.flatMap(({ code }) =>
-    [...coverage.neighbourhoodsOf(code)].map(([name, deals]) => {
+    [...(known.get(code) ?? [])].map(([name, deals]) => {
       const regionCode = neighbourhoodCode(code, name);
       return {
         regionCode,
@@ -73,7 +76,7 @@ export async function addSampleInterest({
 }: Context): Promise<void> {
   const last = lastFullMonth(now());
   await store.write(async (tx) => {
-    const places = popularPlaces(await readCoverage(tx));
+    const places = popularPlaces(await readNeighbourhoodCounts(tx));
     for (const [age, month] of monthRange(
       windowStart(last, MONTHS),
       last,

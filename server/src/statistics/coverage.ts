@@ -8,7 +8,6 @@ import {
 } from '@villa/domain/regions';
 import { perFiguresVersion } from '../db/figures-version';
 import type { Reader } from '../db/store';
-import type { DealCounts } from './deal-counts';
 import { readLoadedMonths, type LoadedMonths } from './receipts';
 
 const districtCodesByRegion = new Map<string | undefined, string[]>([
@@ -28,10 +27,7 @@ function districtCodesOf(regionCode?: string): string[] {
 
 /** What the store holds. A region may be of any level; without one, the answer is for the whole country. */
 export class Coverage {
-  constructor(
-    private readonly loaded: LoadedMonths,
-    private readonly neighbourhoods: Map<string, Map<string, number>>,
-  ) {}
+  constructor(private readonly loaded: LoadedMonths) {}
 
   /** The months loaded for the region's province, oldest first. */
   months(dealType: DealType, regionCode?: string): Month[] {
@@ -79,37 +75,8 @@ export class Coverage {
       Math.max(1, codes.length)
     );
   }
-
-  /** The neighbourhoods known in a district, each with its market deals of both types and all months. */
-  neighbourhoodsOf(districtCode: string): ReadonlyMap<string, number> {
-    return this.neighbourhoods.get(districtCode) ?? new Map();
-  }
-}
-
-async function countNeighbourhoods(
-  db: Reader,
-): Promise<Map<string, Map<string, number>>> {
-  const totals = new Map(
-    DISTRICTS.map(({ code }) => [code, new Map<string, number>()]),
-  );
-  for (const { districts } of await db
-    .selectFrom('deal_counts')
-    .select('districts')
-    .execute()) {
-    for (const { districtCode, neighbourhoods } of JSON.parse(
-      districts,
-    ) as DealCounts[]) {
-      const total = totals.get(districtCode);
-      for (const name in neighbourhoods)
-        total?.set(name, (total.get(name) ?? 0) + (neighbourhoods[name] ?? 0));
-    }
-  }
-  return totals;
 }
 
 /** Cached until the figures change. Call it inside `store.read` or `store.write`. */
 export const readCoverage: (db: Reader) => Promise<Coverage> =
-  perFiguresVersion(
-    async (db) =>
-      new Coverage(await readLoadedMonths(db), await countNeighbourhoods(db)),
-  );
+  perFiguresVersion(async (db) => new Coverage(await readLoadedMonths(db)));

@@ -5,6 +5,10 @@ export {
   countDeals,
   readDistrictMonths,
 } from './deal-counts';
+export {
+  type NeighbourhoodCounts,
+  readNeighbourhoodCounts,
+} from './neighbourhood-counts';
 export { type PriceStat, readPriceStats } from './price-stats';
 export {
   type Days,

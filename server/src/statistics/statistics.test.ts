@@ -2,7 +2,12 @@ import { DealFlag } from '@villa/domain/deals';
 import { describe, expect, it } from 'vitest';
 import { importDeals } from '../testing/deals';
 import { freshContext } from '../testing/fresh-context';
-import { readCoverage, readDistrictMonths, readPriceStats } from '.';
+import {
+  readCoverage,
+  readDistrictMonths,
+  readNeighbourhoodCounts,
+  readPriceStats,
+} from '.';
 
 const at = (districtCode, neighbourhood, ...millionsPerM2) =>
   millionsPerM2.map((unit) => ({
@@ -92,6 +97,8 @@ describe('stored statistics', () => {
       ),
     ).toEqual(['2024-05', '2024-07', null, '2024-07']);
     expect(coverage.shareLoaded('sale', '2024-05', '11')).toBe(1 / 25);
-    expect([...coverage.neighbourhoodsOf('11500')]).toEqual([['화곡동', 3]]);
+    expect([
+      ...(await context.store.read(readNeighbourhoodCounts)).get('11500'),
+    ]).toEqual([['화곡동', 3]]);
   });
 });

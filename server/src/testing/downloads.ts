@@ -102,7 +102,9 @@ export function csvOf(
   const text = grid
     .map((row) => row.map(cellOf).join(separator) + lineEnd)
     .join('');
-  return iconv.encode(text, encoding, { addBOM: encoding !== 'cp949' });
+  return Buffer.from(
+    iconv.encode(text, encoding, { addBOM: encoding !== 'cp949' }),
+  );
 }
 
 /** Saves the files, a grid as the ministry's CSV, and imports them in order. */

@@ -10,7 +10,10 @@ import {
 import { OTHER_PROVINCE_NAMES } from '@villa/domain/regions/province-table';
 import type { Store } from '../../db/store';
 import { loadNetwork } from '../../reference';
-import { type Coverage, readCoverage } from '../../statistics';
+import {
+  type NeighbourhoodCounts,
+  readNeighbourhoodCounts,
+} from '../../statistics';
 import { pace } from '../pace';
 import { nameOf, regionOf } from '../region';
 import { countedNeighbourhoods } from '../region-lists';
@@ -39,13 +42,15 @@ function regionSpellings(region: Region): Spellings {
 }
 
 /** Market deals by region code. */
-async function countDeals(coverage: Coverage): Promise<Map<string, number>> {
+async function countDeals(
+  known: NeighbourhoodCounts,
+): Promise<Map<string, number>> {
   const counts = new Map<string, number>();
   for (const district of DISTRICTS) {
     await pace();
     let total = 0;
     for (const { code, dealCount } of countedNeighbourhoods(
-      coverage,
+      known,
       district.code,
     )) {
       counts.set(code, dealCount);
@@ -107,10 +112,10 @@ function stationPlace(
 }
 
 async function indexPlaces(
-  coverage: Coverage,
+  known: NeighbourhoodCounts,
   stations: Station[],
 ): Promise<Place[]> {
-  const counts = await countDeals(coverage);
+  const counts = await countDeals(known);
   const places: Place[] = [];
   const add = async (
     code: string,
@@ -134,15 +139,16 @@ async function indexPlaces(
   return places;
 }
 
-// There is one coverage for each version of the figures.
-const indexes = new WeakMap<Coverage, Promise<Place[]>>();
+// There is one set of counts for each version of the figures.
+const indexes = new WeakMap<NeighbourhoodCounts, Promise<Place[]>>();
 
 /** Every region, former name and station. They are indexed outside the transaction, so that other reads go on. */
 export async function loadPlaces(store: Store): Promise<Place[]> {
-  const [coverage, { stations }] = await store.read(
-    async (db) => [await readCoverage(db), await loadNetwork(db)] as const,
+  const [known, { stations }] = await store.read(
+    async (db) =>
+      [await readNeighbourhoodCounts(db), await loadNetwork(db)] as const,
   );
-  const places = indexes.get(coverage) ?? indexPlaces(coverage, stations);
-  indexes.set(coverage, places);
+  const places = indexes.get(known) ?? indexPlaces(known, stations);
+  indexes.set(known, places);
   return places;
 }

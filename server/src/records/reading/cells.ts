@@ -4,9 +4,10 @@ import { DealFlag } from '@villa/domain/deals';
 
 export const KRW_PER_UNIT = 10_000;
 const AREA_STEPS_PER_M2 = 10_000;
+const SCIENTIFIC = /^\d\.\d+e\+?0?[0-6]$/i;
 const BLANK = /^(-|–|—|n\/?a|#n\/a|nan|null|none)$/i;
 
-/** Full-width digits become plain ones, and the many spellings of "nothing" become ''. */
+/** Full-width and scientific numbers become plain ones, and the many spellings of "nothing" become ''. */
 export function tidy(cell: string): string {
   const text = cell
     .normalize('NFKC')
@@ -16,6 +17,7 @@ export function tidy(cell: string): string {
     .replace(/^="(.*)"$|^'|^"(.*)"$/, '$1$2')
     .replace('−', '-')
     .trim();
+  if (SCIENTIFIC.test(text)) return String(Number(text));
   return BLANK.test(text) ? '' : text;
 }
 

@@ -1,4 +1,4 @@
-import { RefusedFile } from '../../tables';
+import { RefusedFile, garbled, looksGarbled } from '../../tables';
 import { namesVillas } from './cells';
 import { ABSENT, type Columns, type Field } from './columns';
 import type { Notice } from './notice';
@@ -18,12 +18,19 @@ const OTHER_TYPES: Record<string, string> = {
 };
 
 /** Names the other type of property that a text mentions, as in `apartments (아파트(매매))`. */
-export function otherTypeIn(text: string): string | null {
+function otherTypeIn(text: string): string | null {
   if (namesVillas(text)) return null;
   const word = Object.keys(OTHER_TYPES).find((each) =>
     text.toLowerCase().includes(each),
   );
   return word === undefined ? null : `${OTHER_TYPES[word]} (“${text}”)`;
+}
+
+export function checkRowHousingType(type: string): void {
+  if (type === '' || namesVillas(type)) return;
+  throw looksGarbled(type)
+    ? garbled()
+    : otherHousing(otherTypeIn(type) ?? `“${type}”`);
 }
 
 /** A download tells its type in its notice, its sheet's name or only by its columns. */

@@ -45,7 +45,7 @@ export function decodeBuildings(deals: readonly Deal[], decode: Decode): void {
   );
   const names = joined
     .normalize('NFC')
-    .replace(/[^\P{Cc}\n]/gu, ' ')
+    .replace(/[^\n -~\xa1-\uffff]/g, ' ')
     .split('\n');
   if (
     joined.includes('\ufffd') &&

@@ -6,6 +6,7 @@ import type { FeedItem } from '../feed-reply';
 import type { RowCounts } from '../report';
 import { ABSENT, dealTypeOfColumns, findColumns } from './columns';
 import { checkHousingType } from './housing-type';
+import { Layout } from './layout';
 import { decodeBuildings } from './names';
 import { readNotice, type Notice } from './notice';
 import { RowReader } from './row-reader';
@@ -46,7 +47,7 @@ function readTable(
   const notice = readNotice(table.notice);
   checkHousingType(table.header, columns, notice, table.sheetName);
   const tally = new Tally(dealTypeOfColumns(columns));
-  const reader = new RowReader(table, columns, lastMonth, tally);
+  const reader = new RowReader(new Layout(table, columns), lastMonth, tally);
   for (const row of table.rows) reader.add(row);
   checkReadable(tally);
   const { dealType, rowsRead, skipped, problems, deals } = tally;

@@ -1,90 +1,57 @@
 import { DealFlag, type Deal } from '@villa/domain/deals';
 import { FIRST_MONTH, daysInMonth, type Month } from '@villa/domain/months';
 import type { ResolvedAddress } from '@villa/domain/regions';
-import {
-  RefusedFile,
-  garbled,
-  looksGarbled,
-  type Row,
-  type Table,
-} from '../../tables';
-import {
-  FEED_ADDRESS_JOINT,
-  cellReaders,
-  type CellReaders,
-} from './cell-readers';
-import { KRW_PER_UNIT, namesVillas } from './cells';
-import { ABSENT, isDealHeader, type Columns, type Field } from './columns';
-import { otherTypeIn } from './housing-type';
-import { isPlainLot, readLot } from './names';
-import { readCondition } from './notice';
+import { garbled, looksGarbled, type Row } from '../../tables';
+import { KRW_PER_UNIT } from './cells';
+import { ABSENT } from './columns';
+import { checkRowHousingType } from './housing-type';
+import { at, type Layout } from './layout';
 import { plainDecimal, plainWhole } from './plain-numbers';
-import { otherHousing } from './refusals';
 import type { Tally } from './tally';
 
 const MIN_AREA_M2 = 5;
 const SHORTEST_MONTH = 28;
-const QUOTED_LENGTH = 60;
 
-type Cells = readonly string[];
-
-// Reading past either end of an array is slow, and this runs for every cell.
-function at(cells: Cells, index: number): string {
-  return index >= 0 && index < cells.length ? (cells[index] ?? '') : '';
+function isInMonth(day: number, month: Month): boolean {
+  return day <= SHORTEST_MONTH || day <= daysInMonth(month);
 }
 
-/** Turns each row of a table, in any layout, into a deal or a reason to skip it. */
+/** Turns each row into a deal, or a reason to skip it. */
 export class RowReader {
-  private readonly read: CellReaders;
-
   constructor(
-    private readonly table: Table,
-    private readonly columns: Columns,
+    private readonly layout: Layout,
     private readonly lastMonth: Month,
     private readonly tally: Tally,
-  ) {
-    this.read = cellReaders(table.decode);
-  }
+  ) {}
 
   add(row: Row): void {
-    const { read, columns, tally } = this;
+    const { layout, tally } = this;
+    const { read, columns } = layout;
     const { cells } = row;
     const date = read.day(at(cells, columns.day));
-    const month = this.monthOf(cells) ?? date?.month;
-    if (!(month && date) && this.isAside(row)) return;
+    const month = layout.monthOf(cells) ?? date?.month;
+    if (!(month && date) && layout.isAside(row)) return;
     tally.rowsRead++;
     if (!month)
       return this.unreadable(
         row,
-        columns.yearMonth === ABSENT ? 'day' : 'yearMonth',
+        columns.yearMonth === ABSENT ? columns.day : columns.yearMonth,
       );
     if (month < FIRST_MONTH) return tally.skip('before_2014_07');
     if (month > this.lastMonth) return tally.skip('running_month');
-    if (
-      !date ||
-      (date.month ?? month) !== month ||
-      (date.day > SHORTEST_MONTH && date.day > daysInMonth(month))
-    ) {
-      return this.unreadable(row, 'day');
-    }
-    this.checkHousingType(cells);
-    const place = this.placeOf(row);
-    if (!place) return;
+    if (!date || (date.month ?? month) !== month || !isInMonth(date.day, month))
+      return this.unreadable(row, columns.day);
+    checkRowHousingType(read.text(at(cells, columns.housingType)));
+    const place = layout.placeOf(cells);
+    if (!place) return this.unknownDistrict(row);
     const kind = read.contractKind(at(cells, columns.contractKind));
-    if (kind === null) return this.unreadable(row, 'contractKind');
+    if (kind === null) return this.unreadable(row, columns.contractKind);
 
     const deals = tally.cover(place, month, date.day, kind);
     if (tally.dealType === 'jeonse' && !this.isJeonse(row)) return;
-    const deal = this.dealOf(
-      row,
-      place,
-      month,
-      date.day,
-      kind | (date.isRange ? DealFlag.dayIsRange : 0),
-    );
-    if (!deal) return;
-    deals.push(deal);
-    tally.deals.push(deal);
+    const flags = kind | (date.isRange ? DealFlag.dayIsRange : 0);
+    const deal = this.dealOf(row, place, month, date.day, flags);
+    if (deal) deals.push(deal);
   }
 
   private dealOf(
@@ -94,152 +61,78 @@ export class RowReader {
     day: number,
     flags: number,
   ): Deal | undefined {
-    const { read, columns, tally } = this;
+    const { layout, tally } = this;
+    const { read, columns } = layout;
     const { cells } = row;
-    const isSale = tally.dealType === 'sale';
-    const priceCell = at(cells, isSale ? columns.price : columns.deposit);
-    const areaCell = at(cells, columns.area);
+    const priceColumn =
+      tally.dealType === 'sale' ? columns.price : columns.deposit;
+    const priceCell = at(cells, priceColumn);
     const price =
       plainWhole(priceCell) * KRW_PER_UNIT || read.amount(priceCell);
-    const areaM2 = plainDecimal(areaCell) || read.area(areaCell);
-    const floor = read.floor(at(cells, columns.floor));
-    const builtYear = read.year(at(cells, columns.builtYear));
-    const cancelledOn = read.cancellation(at(cells, columns.cancelledOn));
-    const cancelled = read.cancellation(at(cells, columns.cancelled));
-    if (price === null)
-      return this.unreadable(row, isSale ? 'price' : 'deposit');
+    if (price === null) return this.unreadable(row, priceColumn);
     if (price <= 0) return tally.skip('no_price');
-    if (areaM2 === null) return this.unreadable(row, 'area');
+
+    const areaCell = at(cells, columns.area);
+    const areaM2 = plainDecimal(areaCell) || read.area(areaCell);
+    if (areaM2 === null) return this.unreadable(row, columns.area);
     if (areaM2 < MIN_AREA_M2) return tally.skip('under_5_m2');
-    if (floor === null) return this.unreadable(row, 'floor');
-    if (builtYear === null) return this.unreadable(row, 'builtYear');
-    if (cancelledOn === null) return this.unreadable(row, 'cancelledOn');
-    if (cancelled === null) return this.unreadable(row, 'cancelled');
+
+    const floor = read.floor(at(cells, columns.floor));
+    if (floor === null) return this.unreadable(row, columns.floor);
+    const builtYear = read.year(at(cells, columns.builtYear));
+    if (builtYear === null) return this.unreadable(row, columns.builtYear);
+    const cancelledOn = read.cancellation(at(cells, columns.cancelledOn));
+    if (cancelledOn === null) return this.unreadable(row, columns.cancelledOn);
+    const cancelled = read.cancellation(at(cells, columns.cancelled));
+    if (cancelled === null) return this.unreadable(row, columns.cancelled);
+    const buyer = read.buyer(at(cells, columns.buyer));
+    const dealing = read.dealing(at(cells, columns.dealing));
+
     return {
       dealType: tally.dealType,
       districtCode: place.districtCode,
       neighbourhood: place.neighbourhood,
-      lot: this.lotOf(cells, place),
-      building: at(
-        cells,
-        columns.building === ABSENT ? columns.complex : columns.building,
-      ),
+      lot: layout.lotOf(cells, place),
+      building: layout.buildingOf(cells),
       month,
       day,
       price,
       areaM2,
       floor,
       builtYear,
-      flags:
-        flags |
-        cancelledOn |
-        cancelled |
-        read.buyer(at(cells, columns.buyer)) |
-        read.dealing(at(cells, columns.dealing)),
+      flags: flags | cancelledOn | cancelled | buyer | dealing,
     };
   }
 
-  private monthOf(cells: Cells): Month | null {
-    const { read, columns } = this;
-    if (columns.yearMonth !== ABSENT)
-      return read.month(at(cells, columns.yearMonth));
-    return read.month(
-      `${read.year(at(cells, columns.year))}-${read.whole(at(cells, columns.month))}`,
-    );
-  }
-
-  private placeOf({ cells, line }: Row): ResolvedAddress | null {
-    const { read, columns } = this;
-    const isFeed = columns.address === ABSENT;
-    const cell = isFeed
-      ? at(cells, columns.feedDistrict) +
-        FEED_ADDRESS_JOINT +
-        at(cells, columns.feedNeighbourhood)
-      : at(cells, columns.address);
-    const place = isFeed ? read.feedAddress(cell) : read.address(cell);
-    if (place) return place;
-    if (looksGarbled(read.text(cell))) throw garbled();
-    this.tally.report(
-      'unknown_district',
-      line,
-      `unknown district in ${this.quote(cell)}`,
-    );
-    return null;
-  }
-
-  private lotOf(cells: Cells, { ri }: ResolvedAddress): string {
-    const { read, columns } = this;
-    const cell = at(cells, columns.lot);
-    const lot = isPlainLot(cell)
-      ? cell
-      : readLot(
-          read.text(cell),
-          read.whole(at(cells, columns.mainLot)) ?? 0,
-          read.whole(at(cells, columns.subLot)) ?? 0,
-        );
-    return ri && lot ? `${ri} ${lot}` : lot;
-  }
-
+  /** The feed does not name the type of a lease; a rent of 0 shows it. */
   private isJeonse(row: Row): boolean {
-    const { read, columns } = this;
+    const { read, columns } = this.layout;
     const type = read.leaseType(at(row.cells, columns.leaseType));
     if (type === 'jeonse') return true;
-    const rent =
-      type === 'unstated' && columns.rent !== ABSENT
-        ? read.amount(at(row.cells, columns.rent))
-        : null;
+    const goesByRent = type === 'unstated' && columns.rent !== ABSENT;
+    const rent = goesByRent ? read.amount(at(row.cells, columns.rent)) : null;
     if (type === 'rent' || rent) this.tally.skip('monthly_rent');
     else if (rent === null)
-      this.unreadable(
-        row,
-        type === 'unstated' && columns.rent !== ABSENT ? 'rent' : 'leaseType',
-      );
+      this.unreadable(row, goesByRent ? columns.rent : columns.leaseType);
     return rent === 0;
   }
 
-  private checkHousingType(cells: Cells): void {
-    const type = this.read.text(at(cells, this.columns.housingType));
-    if (type === '' || namesVillas(type)) return;
-    throw looksGarbled(type)
-      ? garbled()
-      : otherHousing(otherTypeIn(type) ?? `“${type}”`);
-  }
-
-  /** A note or a repeated header is not a row. A second notice could have asked for anything. */
-  private isAside({ cells, line }: Row): boolean {
-    const texts = cells.map(this.read.text);
-    const isHeader = isDealHeader(texts);
-    const isSameHeader =
-      isHeader &&
-      texts.every(
-        (text, index) =>
-          text === (this.table.header[index] ?? '').normalize('NFKC'),
-      );
-    if (
-      (isHeader && !isSameHeader) ||
-      texts.some((text) => readCondition(text)?.[0] === '계약일자')
-    ) {
-      throw new RefusedFile(
-        `A second download begins on line ${line}. Import each download as its own file.`,
-      );
-    }
-    return (
-      isHeader ||
-      texts.filter(Boolean).length <= 1 ||
-      cells.length < this.table.header.length / 2
+  private unknownDistrict({ cells, line }: Row): void {
+    const address = this.layout.quote(this.layout.addressOf(cells));
+    if (looksGarbled(address)) throw garbled();
+    this.tally.report(
+      'unknown_district',
+      line,
+      `unknown district in ${address}`,
     );
   }
 
-  private unreadable({ cells, line }: Row, field: Field): undefined {
-    const index = this.columns[field];
+  private unreadable({ cells, line }: Row, column: number): undefined {
+    const { layout } = this;
     this.tally.report(
       'unreadable',
       line,
-      `cannot read ${this.quote(at(cells, index))} as ${this.table.header[index]}`,
+      `cannot read ${layout.quote(at(cells, column))} as ${layout.table.header[column]}`,
     );
-  }
-
-  private quote(cell: string): string {
-    return JSON.stringify(this.read.text(cell).slice(0, QUOTED_LENGTH));
   }
 }

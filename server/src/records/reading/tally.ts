@@ -34,12 +34,18 @@ export class Tally {
   readonly skipped: Partial<Record<SkipReason, number>> = {};
   /** The first ones only; `skipped` counts them all. */
   readonly problems: RowProblem[] = [];
-  readonly deals: Deal[] = [];
   readonly months = new Map<Month, MonthTally>();
   readonly kinds = new Set<number>();
   readonly places = new Set<ResolvedAddress>();
 
   constructor(readonly dealType: DealType) {}
+
+  get deals(): Deal[] {
+    const lists = [...this.months.values()].flatMap(({ districts }) => [
+      ...districts.values(),
+    ]);
+    return lists.flat();
+  }
 
   skip(reason: SkipReason): undefined {
     this.skipped[reason] = (this.skipped[reason] ?? 0) + 1;
