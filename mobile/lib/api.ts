@@ -40,8 +40,12 @@ async function signInAndResend(error: unknown): Promise<AxiosResponse> {
   )
     throw failure;
 
-  if (!request.background && (await promptSignIn()))
+  const sender = useSession.getState().user;
+  if (!request.background && (await promptSignIn())) {
+    // What one account asked for, its own deletion say, must never be done to another.
+    if (sender && sender.id !== useSession.getState().user?.id) throw failure;
     return api.request({ ...request, background: true });
+  }
   if (request.headers.Authorization === bearer() && !isAwaitingSignIn())
     await endSession();
   throw failure;

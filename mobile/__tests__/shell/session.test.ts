@@ -120,6 +120,18 @@ describe('the API client', () => {
     );
   });
 
+  it('resends nothing when another account signs in', async () => {
+    await startSession('expired', MINA);
+    const requests = acceptOnly('fresh');
+    const answer = api.delete('/me');
+    await settle();
+    await startSession('fresh', { id: 'other' });
+    settleSignIn(true);
+    await expect(answer).rejects.toMatchObject({ kind: 'unauthorized' });
+    expect(requests).toHaveLength(1);
+    expect(useSession.getState().token).toBe('fresh');
+  });
+
   it('ends the session when Sign-in is abandoned', async () => {
     await startSession('expired', MINA);
     acceptOnly('fresh');
