@@ -54,6 +54,8 @@ async function takeWriteLock(connection: Database.Database): Promise<void> {
 export function openSqlite(file: string): Store {
   const writing = connect(file);
   writing.pragma('busy_timeout = 0');
+  // 4 MB, not 16: an import seldom reads back what it wrote.
+  writing.pragma('cache_size = -4000');
   const writer = queryBuilderOn(writing);
   // A second connection keeps reads going while a write waits for its turn.
   const reading = file === IN_MEMORY ? writing : connect(file);

@@ -41,10 +41,12 @@ export class Tally {
   constructor(readonly dealType: DealType) {}
 
   get deals(): Deal[] {
-    const lists = [...this.months.values()].flatMap(({ districts }) => [
-      ...districts.values(),
-    ]);
-    return lists.flat();
+    const deals: Deal[] = [];
+    for (const { districts } of this.months.values()) {
+      for (const list of districts.values())
+        for (const deal of list) deals.push(deal);
+    }
+    return deals;
   }
 
   skip(reason: SkipReason): undefined {
