@@ -5,9 +5,10 @@ import type {
 import { boxAround, type LatLng } from '@villa/domain/distance';
 import { listingTitle } from '@villa/domain/listings';
 import { koreanMonth, yearOf } from '@villa/domain/months';
-import { regionLabel } from '@villa/domain/regions';
+import { districtCodeOf, regionLabel } from '@villa/domain/regions';
 import { listingSchema } from '@villa/domain/schemas/listings';
 import { CHOSEN_THEMES } from '@villa/domain/themes';
+import type { ValueBand } from '@villa/domain/valuation';
 import type { Context } from '../context';
 import { validated } from '../http/validation';
 import { createListing } from '../listings';
@@ -23,7 +24,7 @@ const LISTING_COUNT = 150;
 const SCATTER_METRES = 400;
 const HOUR_MS = 60 * 60 * 1000;
 /** Where the deals are too few to price a home by. */
-const USUAL_WON_PER_M2 = 5_500_000;
+const USUAL_WON_PER_M2 = 2_500_000;
 const DEAL_TYPES: readonly ListingDealType[] = [
   'presale',
   'presale',
@@ -69,12 +70,16 @@ async function sampleHome(
   const areaM2 = Number(((14 + rooms * 15) * random.factor(0.08)).toFixed(2));
   const builtYear =
     dealType === 'presale' ? thisYear : thisYear - random.integer(3, 28);
-  const { band } = await valuer.value({
-    regionCode,
+  const home = {
     dealType: dealType === 'jeonse' ? 'jeonse' : 'sale',
     areaM2,
     builtYear,
-  });
+  } as const;
+  const bandIn = async (code: string): Promise<ValueBand | null> =>
+    (await valuer.value({ ...home, regionCode: code })).band;
+  const band =
+    (await bandIn(regionCode)) ??
+    (await bandIn(districtCodeOf(regionCode) ?? regionCode));
   const { west, south, east, north } = boxAround(centre, SCATTER_METRES);
   return {
     dealType,
