@@ -25,7 +25,7 @@ export const MEASURES_OF: Record<
 
 export const DEFAULT_TREND_LIMIT = 30;
 export const MAX_TREND_LIMIT = 500;
-/** A group of fewer people is never shown, nor counted in anything that is. */
+/** A group of fewer people is never shown, and cannot be worked out from what is. */
 export const SMALLEST_SHOWN_GROUP = 5;
 
 /** `GET /trends` */
@@ -81,7 +81,7 @@ export interface TrendsResponse {
   series: TrendSeries[];
   /** The number of rows before `limit` cut them. */
   seriesCount: number;
-  /** The whole region, each deal or person once: what shares are taken of. */
+  /** The whole region, each deal or person once: what shares are taken of. For `gender`, the genders shown. */
   overall: TrendCounts;
   /** The period of equal length before the range, and how many of its months could be compared. */
   preceding: { from: Month; to: Month; monthsCompared: number } | null;

@@ -13,7 +13,7 @@ import Joi from 'joi';
 import type { Context } from '../context';
 import { callerOf } from '../http/access';
 import { ApiError } from '../http/errors';
-import { createOnce, idempotencyKeyOf } from '../listings';
+import { createOnce, idempotencyKeyOf, findListing } from '../listings';
 import { recordInterest } from '../trends';
 import { listConsultations, readConsultation } from './rows';
 import { moveConsultation, requestConsultation } from './rules';
@@ -56,8 +56,9 @@ export function addConsultationsRoutes(
           );
         return readConsultation(tx, id, caller.id);
       });
-      const { regionCode } = consultation.listing;
-      if (regionCode) await recordInterest(context, caller, { regionCode });
+      const listing = await findListing(store.db, consultation.listingId);
+      if (listing && listing.status !== 'draft')
+        await recordInterest(context, caller, listing);
       return reply.code(201).send(consultation);
     },
   );

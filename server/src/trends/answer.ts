@@ -78,7 +78,12 @@ export function answerTrends(
     seriesCount: keys.length,
     overall: countsIn(
       period,
-      counted.cube.rows('overall', scope).get(''),
+
+      // A gender's share is of those whose gender is shown.
+      (dimension === 'gender'
+        ? counts
+        : counted.cube.rows('overall', scope)
+      ).get(''),
       counted.withholds,
     ),
     preceding: period.preceding,

@@ -1,5 +1,5 @@
-export type { Visit } from './interest/cells';
 export { recordInterest } from './interest/record';
 export { rollUpInterest, storeInterestMonth } from './interest/roll-up';
+export type { Visit } from './interest/visits';
 export { warmTrends } from './load-figures';
 export { type PlacementShares, placementShares } from './placement';

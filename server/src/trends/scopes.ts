@@ -5,5 +5,6 @@ export const COUNTRY = '';
 
 /** The country, then each region above this one, widest first. */
 export function scopesAbove(regionCode: string): string[] {
+  if (regionCode === COUNTRY) return [];
   return [COUNTRY, ...ancestorsOf(regionCode).map(({ code }) => code)];
 }

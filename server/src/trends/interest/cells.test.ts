@@ -3,7 +3,8 @@ import { findRegion } from '@villa/domain/regions';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { COUNTRY, scopesAbove } from '../scopes';
-import { interestCells, type Visit } from './cells';
+import { interestCells } from './cells';
+import type { Visit } from './visits';
 
 const PLACES = [
   '11',
@@ -52,6 +53,12 @@ const visitsTo = (mostPlacesEach: number) =>
 
 const cellsOf = (visits: Visit[]) =>
   interestCells(visits, (code) => LINES[code] ?? []).sort();
+const byGender = (cells: ReturnType<typeof cellsOf>) =>
+  cells.filter(([, gender]) => gender);
+const totalIn = (cells: ReturnType<typeof cellsOf>, scope: string) =>
+  cells
+    .filter((cell) => cell[0] === scope && !cell[3])
+    .reduce((sum, cell) => sum + cell[2], 0);
 const parentOf = (code: string) => scopesAbove(code).at(-1)!;
 const isIn = (visit: Visit, scope: string, gender: string) =>
   visit.gender === gender &&
@@ -87,7 +94,7 @@ it('keeps no group under five, never overcounts, and leaves out at most four of 
   );
 });
 
-it('keeps the same cells had a withheld group never been there, so that no query can tell its size', () => {
+it('keeps the same counts by gender had a withheld group never been there', () => {
   fc.assert(
     fc.property(visitsTo(3), (visits) => {
       const cells = cellsOf(visits);
@@ -112,7 +119,7 @@ it('keeps the same cells had a withheld group never been there, so that no query
             : [{ ...visit, regionCode: elsewhere(visit.person) }];
         });
         expect(truthOf(without, scope, gender)).toBe(0);
-        expect(cellsOf(without)).toEqual(cells);
+        expect(byGender(cellsOf(without))).toEqual(byGender(cells));
       }
     }),
     { numRuns: 60 },
@@ -135,4 +142,41 @@ it('leaves nobody, or five or more, when the parts of a region are taken from it
       }
     }),
   );
+});
+
+it('gives totals that never overcount, and leave nobody or five or more once parts or genders are taken away', () => {
+  fc.assert(
+    fc.property(visitsTo(1), (visits) => {
+      const cells = cellsOf(visits);
+      for (const scope of REGIONS) {
+        const total = totalIn(cells, scope);
+        const truth = GENDERS.reduce(
+          (sum, gender) => sum + truthOf(visits, scope, gender),
+          0,
+        );
+        expect(total).toBeLessThanOrEqual(truth);
+        const lessParts = REGIONS.filter(
+          (code) => parentOf(code) === scope,
+        ).reduce((rest, code) => rest - totalIn(cells, code), total);
+        for (const left of [lessParts, total - totalIn(byGender(cells), scope)])
+          expect(left === 0 || left >= 5, `${left} left in ${scope}`).toBe(
+            true,
+          );
+      }
+    }),
+    { numRuns: 300 },
+  );
+});
+
+it('withholds a mixed group whose size would give away each gender', () => {
+  const group = (gender: Visit['gender'], length: number) =>
+    Array.from({ length }, (_, member) => ({
+      person: gender + member,
+      gender,
+      regionCode: '11500',
+    }));
+  expect(totalIn(cellsOf([...group('f', 4), ...group('m', 3)]), '11500')).toBe(
+    7,
+  );
+  expect(cellsOf([...group('f', 4), ...group('m', 4)])).toEqual([]);
 });

@@ -1,17 +1,13 @@
 import { GENDERS, type Gender } from '@villa/domain/api/accounts';
 import { scopesAbove } from '../scopes';
-import { addPeople, countablePeople, type People } from './withholding';
+import { mixedGroups } from './mixed-groups';
+import { addPeople, type People, type Visit } from './visits';
+import { countablePeople } from './withholding';
 
-export interface Visit {
-  person: string;
-  gender: Gender;
-  regionCode: string;
-}
-
-/** Five or more people of one gender in a region, or on one line within it. Totals are sums of these. */
+/** Five or more people in a region, or on one line within it. A null gender is a mixed group. Totals are sums of these. */
 export type InterestCell = [
   scope: string,
-  gender: Gender,
+  gender: Gender | null,
   people: number,
   lineKey?: string,
 ];
@@ -21,7 +17,6 @@ type LinesOf = (regionCode: string) => readonly string[];
 // A line adds up only groups that are shown anyway: two lines that differ by one neighbourhood would reveal any other.
 function lineCells(
   counted: Map<string, People>,
-  gender: Gender,
   linesOf: LinesOf,
 ): InterestCell[] {
   const riders = new Map<string, People>();
@@ -33,7 +28,7 @@ function lineCells(
   }
   return [...riders].map(([name, people]) => {
     const gap = name.indexOf(' ');
-    return [name.slice(0, gap), gender, people.size, name.slice(gap + 1)];
+    return [name.slice(0, gap), null, people.size, name.slice(gap + 1)];
   });
 }
 
@@ -42,20 +37,18 @@ export function interestCells(
   visits: readonly Visit[],
   linesOf: LinesOf,
 ): InterestCell[] {
-  return GENDERS.flatMap((gender) => {
-    const visitors = new Map<string, People>();
-    for (const visit of visits) {
-      if (visit.gender === gender)
-        addPeople(visitors, visit.regionCode, [visit.person]);
+  const cells: InterestCell[] = [];
+  const counted = new Map<string, People>();
+  for (const gender of GENDERS) {
+    const ofGender = visits.filter((visit) => visit.gender === gender);
+    for (const [scope, people] of countablePeople(ofGender)) {
+      cells.push([scope, gender, people.size]);
+      addPeople(counted, scope, people);
     }
-    const counted = countablePeople(visitors);
-    return [
-      ...[...counted].map(([scope, people]): InterestCell => [
-        scope,
-        gender,
-        people.size,
-      ]),
-      ...lineCells(counted, gender, linesOf),
-    ];
-  });
+  }
+  for (const [scope, people] of mixedGroups(visits, counted)) {
+    cells.push([scope, null, people.length]);
+    addPeople(counted, scope, people);
+  }
+  return [...cells, ...lineCells(counted, linesOf)];
 }

@@ -17,7 +17,9 @@ function rowsFedBy(
   const listedIn = region?.level === 'district' ? scopesAbove(scope) : [];
   return [
     cube.row('overall', scope),
-    cube.row('gender', scope, gender),
+    ...(gender
+      ? [cube.row('gender', scope, gender), cube.row('gender', scope)]
+      : []),
     ...listedIn.map((wider) => cube.row('region', wider, scope)),
   ];
 }

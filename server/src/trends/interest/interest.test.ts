@@ -3,6 +3,7 @@ import { recordInterest, rollUpInterest } from '..';
 import { addSampleInterest } from '../../sample/interest';
 import { signIn } from '../../testing/accounts';
 import { importDeals } from '../../testing/deals';
+import { postListing } from '../../testing/listings';
 import { createTestServer, type TestServer } from '../../testing/server';
 import {
   BONGCHEON,
@@ -90,6 +91,21 @@ it('withholds a small group from its cell and from every total', async () => {
   expect(await interestBy('region')).toEqual({ 11500: [6] });
 });
 
+it('counts a region whose genders are each too few to show', async () => {
+  await importTrendStations(server.context);
+  await lookUp(server, 3, 'f', [HWAGOK]);
+  await lookUp(server, 2, 'm', [HWAGOK]);
+  await lookUp(server, 4, 'unstated', [HWAGOK]);
+  await endApril();
+  expect(await interestBy('region')).toEqual({ 11500: [9] });
+  expect(await interestBy('line')).toEqual({ 'seoul-5': [9] });
+  expect(await interestBy('gender')).toEqual({
+    f: [null],
+    m: [null],
+    unstated: [null],
+  });
+});
+
 it('shows a month only once it has ended, and then erases its events', async () => {
   await lookUp(server, 5, 'f', [HWAGOK]);
   await rollUpInterest(server.context);
@@ -130,22 +146,43 @@ it('forgets a deleted account, and follows a change of gender', async () => {
   });
 });
 
-it('places a listing whose address names only a district by its position', async () => {
-  await importTrendStations(server.context);
-  const { user } = await signIn(server);
-  await recordInterest(server.context, user, {
-    regionCode: '11500',
-    position: { lat: 37.54, lng: 126.84 },
-  });
-  await recordInterest(server.context, user, {
-    regionCode: '11500',
-    position: { lat: 37.58, lng: 126.8 },
-  });
-  await recordInterest(server.context, null, { regionCode: '11620' });
-  expect((await events()).map(({ region_code }) => region_code).sort()).toEqual(
-    ['11500', HWAGOK],
-  );
-});
+it.each(['opens', 'saves', 'asks about'] as const)(
+  'places someone who %s a listing that names only a district by its position',
+  async (action) => {
+    await importTrendStations(server.context);
+    const [lister, { token }] = [await signIn(server), await signIn(server)];
+    for (const position of [
+      { lat: 37.54, lng: 126.84 },
+      { lat: 37.58, lng: 126.8 },
+    ]) {
+      const { id } = await postListing(server, lister.token, {
+        regionCode: '11500',
+        address: '서울 강서구 어느로 1',
+        ...position,
+      });
+      await server.call('GET', `/listings/${id}`);
+      if (action === 'opens')
+        await server.call('GET', `/listings/${id}`, { token });
+      else if (action === 'saves')
+        await server.call('PUT', `/me/favourites/${id}`, { token });
+      else
+        await server.call('POST', '/consultations', {
+          token,
+          body: {
+            listingId: id,
+            name: '김',
+            phone: '01012345678',
+            preferredTime: '저녁',
+          },
+        });
+    }
+    await expect
+      .poll(async () =>
+        (await events()).map(({ region_code }) => region_code).sort(),
+      )
+      .toEqual(['11500', HWAGOK]);
+  },
+);
 
 it('notes a limited number of regions per person and month', async () => {
   const { user } = await signIn(server);

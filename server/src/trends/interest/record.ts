@@ -6,10 +6,9 @@ import type { Store } from '../../db/store';
 import { neighbourhoodCentres } from '../../reference';
 import './tables';
 
-export interface InterestTarget {
+/** A listing is one. Its position finds the neighbourhood where `regionCode` names only a district, and is never stored. */
+interface InterestTarget extends Partial<LatLng> {
   regionCode: string;
-  /** Finds the neighbourhood where `regionCode` names only a district. It is never stored. */
-  position?: LatLng;
 }
 
 // Far more than a home seeker looks at, and it bounds what one account can add to the store.
@@ -18,14 +17,20 @@ const CENTRE_REACH_METRES = 1000;
 
 async function narrowestRegion(
   store: Store,
-  { regionCode, position }: InterestTarget,
+  { regionCode, lat, lng }: InterestTarget,
 ): Promise<string> {
-  if (!position || districtCodeOf(regionCode) !== regionCode) return regionCode;
+  if (
+    lat === undefined ||
+    lng === undefined ||
+    districtCodeOf(regionCode) !== regionCode
+  )
+    return regionCode;
   const centres = [...(await store.read(neighbourhoodCentres))]
     .filter(([code]) => districtCodeOf(code) === regionCode)
     .map(([code, centre]) => ({ code, ...centre }));
   return (
-    nearestFirst(centres, position, CENTRE_REACH_METRES)[0]?.code ?? regionCode
+    nearestFirst(centres, { lat, lng }, CENTRE_REACH_METRES)[0]?.code ??
+    regionCode
   );
 }
 

@@ -3,7 +3,8 @@ import type { Context } from '../../context';
 import { bumpFiguresVersion } from '../../db/figures-version';
 import type { Reader, Writer } from '../../db/store';
 import { linesByNeighbourhood } from '../../reference';
-import { interestCells, type Visit } from './cells';
+import { interestCells } from './cells';
+import type { Visit } from './visits';
 import './tables';
 
 /** Stores what may be shown of a month's visits. A month that is already stored never changes. */
