@@ -1,4 +1,5 @@
 import type { Listing, ValuationResponse } from '@villa/domain/api/listings';
+import { chunksOf } from '@villa/domain/collections';
 import { koreanMonth, yearOf } from '@villa/domain/months';
 import { neighbourhoodNameOf } from '@villa/domain/regions';
 import { COMPARABLE_AREA_SHARE } from '@villa/domain/valuation';
@@ -7,12 +8,13 @@ import { figuresVersion } from '../db/figures-version';
 import { insertRows } from '../db/insert-rows';
 import type { Reader, Writer } from '../db/store';
 import { createValuer } from '../market';
+import { pace } from '../pace';
 import { findListings } from './find';
 import type { ValuationRow } from './tables';
 import { explainValuation } from './valuation-text';
 
-// Small enough that a lister's own write waits only a moment behind each batch.
-const BATCH_SIZE = 500;
+// Small enough that a lookup waits only a moment behind each batch.
+const BATCH_SIZE = 100;
 
 function basisOf({ dealType }: Listing): ValuationResponse['basis'] {
   return dealType === 'jeonse' ? 'jeonse' : 'sale';
@@ -59,20 +61,51 @@ async function appraiseAll(
   return rows;
 }
 
-/** Values those of the listings that are published. */
-export async function storeValuations(
-  tx: Writer,
+async function appraisePublished(
+  db: Reader,
   ids: readonly string[],
   now: Date,
-): Promise<void> {
-  const byId = await findListings(tx, ids);
+): Promise<ValuationRow[]> {
+  const byId = await findListings(db, ids);
   const published = ids
     .map((id) => byId.get(id))
     .filter(
       (listing): listing is Listing => !!listing && listing.status !== 'draft',
     );
-  await tx.deleteFrom('valuations').where('listing_id', 'in', ids).execute();
-  await insertRows(tx, 'valuations', await appraiseAll(tx, published, now));
+  return appraiseAll(db, published, now);
+}
+
+export async function storeValuation(
+  tx: Writer,
+  id: string,
+  now: Date,
+): Promise<void> {
+  await tx.deleteFrom('valuations').where('listing_id', '=', id).execute();
+  await insertRows(tx, 'valuations', await appraisePublished(tx, [id], now));
+}
+
+/** They were computed outside the write lock, so one that an edit has stored meanwhile stays. */
+async function replaceStale(
+  tx: Writer,
+  rows: readonly ValuationRow[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const deleted = await tx
+    .deleteFrom('valuations')
+    .where(
+      'listing_id',
+      'in',
+      rows.map((row) => row.listing_id),
+    )
+    .where('figures_version', '!=', rows[0].figures_version)
+    .returning('listing_id')
+    .execute();
+  const ids = new Set(deleted.map((row) => row.listing_id));
+  await insertRows(
+    tx,
+    'valuations',
+    rows.filter((row) => ids.has(row.listing_id)),
+  );
 }
 
 /** Brings every stored valuation up to date after an import, and returns how many it recomputed. */
@@ -88,9 +121,13 @@ export async function revalueListings({
     .where('figures_version', '!=', version)
     .orderBy('region_code')
     .execute();
-  for (let start = 0; start < stale.length; start += BATCH_SIZE) {
-    const ids = stale.slice(start, start + BATCH_SIZE).map(({ id }) => id);
-    await store.write((tx) => storeValuations(tx, ids, now()));
+  for (const ids of chunksOf(
+    stale.map(({ id }) => id),
+    BATCH_SIZE,
+  )) {
+    const rows = await store.read((db) => appraisePublished(db, ids, now()));
+    await store.write((tx) => replaceStale(tx, rows));
+    await pace();
   }
   return stale.length;
 }

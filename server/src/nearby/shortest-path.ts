@@ -1,6 +1,11 @@
 import type { Nearby, Station } from '@villa/domain/api/nearby';
-import { perFiguresVersion } from '../db/figures-version';
-import { type Link, cheapest, groupBy, loadNetwork } from '../reference';
+import {
+  type Link,
+  cheapest,
+  groupBy,
+  loadNetwork,
+  perReferenceVersion,
+} from '../reference';
 import { CHANGE_MINUTES, rideMinutes, waitMinutes } from './timing';
 
 /** A ride to the next station. `platform` stands for being there on this line's train. */
@@ -26,7 +31,7 @@ interface Arrival {
   entry: Nearby<Station>;
 }
 
-export const loadHops = perFiguresVersion(async (db): Promise<Hops> => {
+export const loadHops = perReferenceVersion(async (db): Promise<Hops> => {
   const { links } = await loadNetwork(db);
   const hops = links.map((link) => ({
     ...link,

@@ -1,5 +1,4 @@
 import { DISTRICTS, regionLabel } from '@villa/domain/regions';
-import { bumpFiguresVersion } from '../db/figures-version';
 import type { Store } from '../db/store';
 import { OperatorError } from '../operator-error';
 import { readStops } from './network/load-network';
@@ -16,6 +15,7 @@ import {
   STATION_SHELF,
   STOP_ORDER_SHELF,
 } from './store/shelves';
+import { bumpReferenceVersion } from './version';
 
 /** `read` equals `stored` plus everything in `skipped`. */
 export interface ReferenceReport {
@@ -86,7 +86,7 @@ function importer<Row extends object>(
             ? DISTRICTS.map(({ code }) => code)
             : changed.map(({ scope }) => scope);
         await recomputeCentres(tx, districts, stops.all);
-        await bumpFiguresVersion(tx);
+        await bumpReferenceVersion(tx);
       }
       const notes = [
         ...keptNotes(kept),

@@ -30,3 +30,4 @@ export {
   pointsIn,
   pointsNamed,
 } from './store/find-points';
+export { perReferenceVersion } from './version';

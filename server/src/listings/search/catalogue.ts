@@ -1,5 +1,7 @@
+import { chunksOf } from '@villa/domain/collections';
 import type { Context } from '../../context';
 import type { Reader, Store } from '../../db/store';
+import { pace } from '../../pace';
 import { latestRevision } from '../revisions';
 import { ENTRY_COLUMNS, entryOf, type Entry, type EntryRow } from './entries';
 
@@ -12,6 +14,23 @@ interface Catalogue {
 
 const catalogues = new WeakMap<Store, Catalogue>();
 
+const ROWS_PER_TURN = 250;
+
+async function reread(
+  { byId }: Catalogue,
+  db: Reader,
+  ids: string[],
+): Promise<void> {
+  const rows = await db
+    .selectFrom('listings')
+    .select(ENTRY_COLUMNS)
+    .where('id', 'in', ids)
+    .where('status', '=', 'active')
+    .execute();
+  for (const id of ids) byId.delete(id);
+  for (const row of rows) byId.set(row.id, entryOf(row as EntryRow));
+}
+
 async function applyChanges(
   catalogue: Catalogue,
   db: Reader,
@@ -20,16 +39,18 @@ async function applyChanges(
   if (catalogue.revision >= wanted) return;
   const changes = await db
     .selectFrom('listing_revisions')
-    .leftJoin('listings', 'listings.id', 'listing_id')
-    .select(['listing_id', 'revision', 'status', ...ENTRY_COLUMNS])
+    .select('listing_id')
     .where('revision', '>', catalogue.revision)
     .execute();
-  for (const change of changes) {
-    if (change.status === 'active')
-      catalogue.byId.set(change.listing_id, entryOf(change as EntryRow));
-    else catalogue.byId.delete(change.listing_id);
-    catalogue.revision = Math.max(catalogue.revision, change.revision);
+  for (const chunk of chunksOf(changes, ROWS_PER_TURN)) {
+    await reread(
+      catalogue,
+      db,
+      chunk.map((change) => change.listing_id),
+    );
+    await pace();
   }
+  catalogue.revision = wanted;
   catalogue.entries = [...catalogue.byId.values()];
 }
 

@@ -1,6 +1,6 @@
 import type { LatLng } from '@villa/domain/distance';
-import { perFiguresVersion } from '../../db/figures-version';
 import type { Reader } from '../../db/store';
+import { perReferenceVersion } from '../version';
 import { type Network, buildNetwork } from './build-network';
 import { type MendedStops, mendStops } from './mend-stops';
 
@@ -11,10 +11,10 @@ export async function readStops(db: Reader): Promise<MendedStops> {
   );
 }
 
-export const loadStops = perFiguresVersion(readStops);
+export const loadStops = perReferenceVersion(readStops);
 
 /** The centre of each neighbourhood that holds a school, station or place, by its code. */
-export const neighbourhoodCentres = perFiguresVersion(
+export const neighbourhoodCentres = perReferenceVersion(
   async (db): Promise<ReadonlyMap<string, LatLng>> => {
     const rows = await db
       .selectFrom('neighbourhood_centres')
@@ -27,6 +27,6 @@ export const neighbourhoodCentres = perFiguresVersion(
   },
 );
 
-export const loadNetwork = perFiguresVersion(async (db): Promise<Network> =>
+export const loadNetwork = perReferenceVersion(async (db): Promise<Network> =>
   buildNetwork(await loadStops(db), await neighbourhoodCentres(db)),
 );

@@ -6,8 +6,8 @@ import {
 } from '@villa/domain/distance';
 import type { Month } from '@villa/domain/months';
 import { neighbourhoodNameOf } from '@villa/domain/regions';
-import { perFiguresVersion } from '../../db/figures-version';
 import { groupBy } from '../collections';
+import { perReferenceVersion } from '../version';
 import type { Network } from './build-network';
 import { loadStops, neighbourhoodCentres } from './load-network';
 
@@ -20,7 +20,7 @@ export interface ServingLine {
 }
 
 /** By neighbourhood code: the lines with a station addressed there, or within 1 km of its centre. */
-export const linesByNeighbourhood = perFiguresVersion(
+export const linesByNeighbourhood = perReferenceVersion(
   async (db): Promise<ReadonlyMap<string, ServingLine[]>> => {
     const { all } = await loadStops(db);
     const centres = [...(await neighbourhoodCentres(db))].map(

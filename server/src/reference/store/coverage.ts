@@ -1,10 +1,10 @@
 import type { PlaceCategory } from '@villa/domain/api/nearby';
 import { PROVINCES, provinceCodeOf } from '@villa/domain/regions';
-import { perFiguresVersion } from '../../db/figures-version';
 import type { Reader } from '../../db/store';
 import { groupBy } from '../collections';
 import { loadNetwork } from '../network/load-network';
 import type { Source } from '../tables';
+import { perReferenceVersion } from '../version';
 
 export type PointKind = 'school' | PlaceCategory;
 
@@ -24,7 +24,7 @@ const SOURCES: Record<PointKind, Source[]> = {
   public_office: ['fire_stations', 'own_public_office'],
 };
 
-const loadCovers = perFiguresVersion(async (db) =>
+const loadCovers = perReferenceVersion(async (db) =>
   groupBy(
     await db.selectFrom('reference_covers').selectAll().execute(),
     ({ source }) => source,
