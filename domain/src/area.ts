@@ -1,4 +1,4 @@
-export const M2_PER_PYEONG = 3.3058;
+const M2_PER_PYEONG = 3.3058;
 
 export const AREA_UNITS = ['m2', 'pyeong'] as const;
 export type AreaUnit = (typeof AREA_UNITS)[number];

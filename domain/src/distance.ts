@@ -10,7 +10,7 @@ export interface BoundingBox {
   north: number;
 }
 
-export const WALKING_METRES_PER_MINUTE = 80;
+const WALKING_METRES_PER_MINUTE = 80;
 
 /** South Korea with its islands, from 마라도 to 독도. */
 export const KOREA_BOX: BoundingBox = {

@@ -4,7 +4,8 @@ import type {
   ListingPrices,
   ListingStatus,
 } from './api/listings';
-import { findRegion, type RegionLanguage } from './regions';
+import type { Language } from './money';
+import { findRegion } from './regions';
 
 export const LISTING_LIMITS = {
   maxPrice: 10_000_000_000,
@@ -34,7 +35,7 @@ export const PRICES_OF: Record<ListingDealType, readonly PriceField[]> = {
   monthly: ['deposit', 'monthlyRent'],
 };
 
-const DEAL_NAMES: Record<RegionLanguage, Record<ListingDealType, string>> = {
+const DEAL_NAMES: Record<Language, Record<ListingDealType, string>> = {
   ko: { presale: '분양', sale: '매매', jeonse: '전세', monthly: '월세' },
   en: {
     presale: 'presale',
@@ -50,7 +51,7 @@ export function headlinePrice({ salePrice, deposit }: ListingPrices): number {
   return salePrice ?? deposit ?? 0;
 }
 
-function roomsName(rooms: number, language: RegionLanguage): string {
+function roomsName(rooms: number, language: Language): string {
   if (language === 'en') return `${rooms}-room`;
   return KOREAN_ROOM_NAMES[rooms - 1] ?? `방 ${rooms}개`;
 }
@@ -63,7 +64,7 @@ export function listingTitle(
     rooms,
     dealType,
   }: Pick<ListingFacts, 'title' | 'regionCode' | 'rooms' | 'dealType'>,
-  language: RegionLanguage,
+  language: Language,
 ): string {
   if (title) return title;
   const region = findRegion(regionCode ?? '');

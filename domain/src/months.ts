@@ -1,3 +1,5 @@
+import { HOUR_MS } from './durations';
+
 /** A calendar month in Korea, as `YYYY-MM`. Months sort as text. */
 export type Month = string;
 
@@ -5,7 +7,7 @@ export const FIRST_MONTH: Month = '2014-07';
 export const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
 
 // Korea has had no daylight saving since 1988, and Hermes lacks parts of Intl.
-const KOREA_OFFSET_MS = 9 * 60 * 60 * 1000;
+const KOREA_OFFSET_MS = 9 * HOUR_MS;
 
 export function toMonth(year: number, monthOfYear: number): Month {
   return `${String(year).padStart(4, '0')}-${String(monthOfYear).padStart(2, '0')}`;

@@ -1,7 +1,10 @@
+export function roundTo(value: number, decimals: number): number {
+  return Number(value.toFixed(decimals));
+}
+
 /** Digits grouped by thousands, with at most `decimals` places and no trailing zeros. */
 export function formatNumber(value: number, decimals: number = 0): string {
-  const rounded = Number(value.toFixed(decimals));
-  const [whole = '', fraction] = String(rounded).split('.');
+  const [whole = '', fraction] = String(roundTo(value, decimals)).split('.');
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
   return fraction ? `${grouped}.${fraction}` : grouped;
 }

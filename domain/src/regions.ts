@@ -4,12 +4,12 @@ export {
   resolveFeedAddress,
 } from './regions/addresses';
 export { romaniseName } from './regions/english-names';
-export { type FormerName, formerNames } from './regions/former-names';
+export { formerNames } from './regions/former-names';
 export { regionLabel, regionName } from './regions/labels';
 export {
-  type RegionCodeStatus,
   currentRegionCode,
   successorsOf,
+  todaysCodes,
 } from './regions/succession';
 export {
   CITIES,
@@ -26,10 +26,4 @@ export {
   neighbourhoodNameOf,
   provinceCodeOf,
 } from './regions/tree';
-export type {
-  Province,
-  Region,
-  RegionLanguage,
-  RegionLevel,
-  ResolvedAddress,
-} from './regions/types';
+export type { Region, RegionLevel, ResolvedAddress } from './regions/types';

@@ -18,17 +18,12 @@ export interface RegionTree {
   provinces: RegionNode[];
 }
 
-/** `GET /regions/neighbourhoods`; `regionCode` is a district. */
-export interface NeighbourhoodsQuery {
-  regionCode: string;
-}
-
 export interface CountedRegion extends RegionName {
   /** Its market deals over the whole history. */
   dealCount: number;
 }
 
-/** The neighbourhoods that have deals, in Korean alphabetical order. */
+/** `GET /regions/neighbourhoods` for a district's `regionCode`: those that have deals, in Korean alphabetical order. */
 export interface Neighbourhoods {
   regionCode: string;
   items: CountedRegion[];

@@ -22,6 +22,23 @@ export interface RefreshState {
   lastSuccessAt: string | null;
 }
 
+export interface ReferenceCounts {
+  lines: number;
+  stations: number;
+  /** Rows of the order of stops. */
+  orderedStops: number;
+  schools: number;
+  places: Record<PlaceCategory, number>;
+}
+
+/** Shares of all market deals, from 0 to 1. */
+export interface PlacementShares {
+  /** In a neighbourhood that no line serves today. */
+  notNearLine: number;
+  /** In a neighbourhood with no known centre, which may be nearer to a line than we can tell. */
+  noCentre: number;
+}
+
 /** `GET /status`, which `villa status` prints too. */
 export interface DataStatus {
   sample: boolean;
@@ -29,13 +46,7 @@ export interface DataStatus {
   provinces: ({ regionCode: string } & Record<DealType, MonthsHeld>)[];
   /** Null until the ministry's feed has been asked. */
   refresh: RefreshState | null;
-  reference: {
-    lines: number;
-    stations: number;
-    orderedStops: number;
-    schools: number;
-    places: Record<PlaceCategory, number>;
-  };
-  /** Shares of the market deals, from 0 to 1; null with no deals. */
-  placement: { notNearLine: number; noCentre: number } | null;
+  reference: ReferenceCounts;
+  /** Null with no deals. */
+  placement: PlacementShares | null;
 }

@@ -98,7 +98,8 @@ function todaysNeighbourhoodCodes(code: string, name: string): string[] {
   return names.map((each) => neighbourhoodCode(address.districtCode, each));
 }
 
-function todaysCodes(code: string): string[] {
+/** The regions that hold this code's ground today. Empty for an unknown code. */
+export function todaysCodes(code: string): string[] {
   const name = neighbourhoodNameOf(code);
   if (name !== null) return todaysNeighbourhoodCodes(code, name);
   if (!/^\d{2}(\d{3})?$/.test(code)) return [];

@@ -2,8 +2,6 @@ import type { LatLng } from '../distance';
 
 export type RegionLevel = 'province' | 'city' | 'district' | 'neighbourhood';
 
-export type RegionLanguage = 'ko' | 'en';
-
 /** The position is a rough centre. A neighbourhood carries its district's. */
 export interface Region extends LatLng {
   code: string;

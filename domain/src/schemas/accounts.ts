@@ -13,15 +13,11 @@ import {
   type VerifyRequest,
 } from '../api/accounts';
 import { MOBILE_PATTERN, normalisePhone } from '../contacts';
-import { KOREA_BOX } from '../distance';
 import { findRegion } from '../regions';
 import { THEMES } from '../themes';
-import { regionCodeSchema } from './common';
+import { regionCodeSchema, koreanLat, koreanLng, typedText } from './common';
 
 const CODE_PATTERN = new RegExp(`^\\d{${CODE_LENGTH}}$`);
-
-/** What a person typed. Hangul that arrives in separate letters is composed first, so lengths count syllables. */
-export const typedText = Joi.string().normalize('NFC').trim();
 
 export const phoneSchema = Joi.string()
   .max(40)
@@ -79,13 +75,8 @@ const withLatitude = (part: Joi.Schema): Joi.Schema =>
 export const profileChangesSchema = Joi.object<ProfileChanges>({
   displayName: displayNameSchema,
   gender: Joi.string().valid(...GENDERS),
-  workplaceLat: Joi.number()
-    .min(KOREA_BOX.south)
-    .max(KOREA_BOX.north)
-    .allow(null),
-  workplaceLng: withLatitude(
-    Joi.number().min(KOREA_BOX.west).max(KOREA_BOX.east),
-  ),
+  workplaceLat: koreanLat.allow(null),
+  workplaceLng: withLatitude(koreanLng),
   workplaceLabel: withLatitude(typedText.max(200)),
   interestRegions: Joi.array()
     .items(knownRegion)

@@ -5,8 +5,8 @@ import {
   type ConsultationFields,
   type ConsultationRequest,
 } from '../api/consultations';
-import { phoneSchema, typedText } from './accounts';
-import { idSchema } from './common';
+import { phoneSchema } from './accounts';
+import { idSchema, typedText } from './common';
 
 const fields = {
   name: typedText.max(MAX_NAME_LENGTH).required(),

@@ -5,7 +5,6 @@ import {
   type ListingFacts,
 } from '../api/listings';
 import { PHOTO_PATH_PATTERN } from '../api/media';
-import { KOREA_BOX } from '../distance';
 import {
   LISTING_LIMITS as LIMITS,
   PRICES_OF,
@@ -18,7 +17,7 @@ import {
   regionCodeOfAddress,
 } from '../regions';
 import { THEMES, themesOf } from '../themes';
-import { regionCodeSchema } from './common';
+import { regionCodeSchema, koreanLat, koreanLng, typedText } from './common';
 
 export type ValidListing = ListingFacts & {
   status: 'draft' | 'active' | 'closed';
@@ -27,9 +26,11 @@ export type ValidListing = ListingFacts & {
 // A presale may be finished some years from now.
 export const LAST_BUILT_YEAR = new Date().getFullYear() + 5;
 
-const text = Joi.string().normalize('NFC').trim();
 const wholeNumber = Joi.number().integer();
-const price = wholeNumber.min(1).max(LIMITS.maxPrice);
+export const priceSchema = wholeNumber.min(1).max(LIMITS.maxPrice);
+export const areaSchema = Joi.number()
+  .min(LIMITS.minAreaM2)
+  .max(LIMITS.maxAreaM2);
 
 export const photoPathsSchema = Joi.array()
   .items(Joi.string().pattern(PHOTO_PATH_PATTERN, 'path from POST /media'))
@@ -49,14 +50,14 @@ const districtOrNeighbourhood = regionCodeSchema.custom(
 
 const FACTS = {
   dealType: Joi.string().valid(...LISTING_DEAL_TYPES),
-  title: text.max(LIMITS.title),
+  title: typedText.max(LIMITS.title),
   isNewBuild: Joi.boolean(),
   isDirectDeal: Joi.boolean(),
-  salePrice: price,
-  deposit: price,
-  monthlyRent: price,
-  moveInCost: price,
-  areaM2: Joi.number().min(LIMITS.minAreaM2).max(LIMITS.maxAreaM2),
+  salePrice: priceSchema,
+  deposit: priceSchema,
+  monthlyRent: priceSchema,
+  moveInCost: priceSchema,
+  areaM2: areaSchema,
   rooms: wholeNumber.min(1).max(LIMITS.maxRooms),
   floor: wholeNumber
     .min(LIMITS.lowestFloor)
@@ -67,14 +68,14 @@ const FACTS = {
         '{#label} must be 1 for the ground floor, or negative below it',
     }),
   builtYear: wholeNumber.min(LIMITS.firstBuiltYear).max(LAST_BUILT_YEAR),
-  address: text.max(LIMITS.address),
+  address: typedText.max(LIMITS.address),
   regionCode: districtOrNeighbourhood,
-  lat: Joi.number().min(KOREA_BOX.south).max(KOREA_BOX.north),
-  lng: Joi.number().min(KOREA_BOX.west).max(KOREA_BOX.east),
+  lat: koreanLat,
+  lng: koreanLng,
   themes: Joi.array()
     .items(Joi.string().valid(...THEMES))
     .max(THEMES.length),
-  description: text.max(LIMITS.description),
+  description: typedText.max(LIMITS.description),
   photoPaths: photoPathsSchema,
 } satisfies Record<keyof ListingFacts, Joi.Schema>;
 
@@ -100,7 +101,7 @@ function priceOf(field: PriceField): Joi.Schema {
   const dealTypes = LISTING_DEAL_TYPES.filter((dealType) =>
     PRICES_OF[dealType].includes(field),
   );
-  return price.default(null).when('dealType', {
+  return priceSchema.default(null).when('dealType', {
     is: Joi.valid(...dealTypes).required(),
     then: unlessDraft(optional(Joi.any())),
     // A price left over from another deal type is dropped.

@@ -16,7 +16,8 @@ import {
 } from '../api/regions';
 import { CATEGORIES } from '../categories';
 import { LISTING_LIMITS } from '../listings';
-import { monthSchema, pageKeys, regionCodeSchema } from './common';
+import { monthSchema, pageKeys, regionCodeSchema, typedText } from './common';
+import { areaSchema, priceSchema } from './listings';
 
 const MAX_LOT_LENGTH = 100;
 const LAST_BUILT_YEAR = 2100;
@@ -51,16 +52,13 @@ export const dealsQuerySchema = Joi.object<Required<DealsQuery>>({
 export const buildingQuerySchema = Joi.object<Required<BuildingQuery>>({
   ...regionKeys,
   ...pageKeys,
-  lot: Joi.string().trim().normalize('NFC').max(MAX_LOT_LENGTH).required(),
+  lot: typedText.max(MAX_LOT_LENGTH).required(),
 });
 
 /** The inputs of the price check form. */
 export const priceCheckKeys = {
-  areaM2: Joi.number()
-    .min(LISTING_LIMITS.minAreaM2)
-    .max(LISTING_LIMITS.maxAreaM2)
-    .required(),
-  price: Joi.number().integer().min(1).max(LISTING_LIMITS.maxPrice).required(),
+  areaM2: areaSchema.required(),
+  price: priceSchema.required(),
   builtYear: Joi.number()
     .integer()
     .min(LISTING_LIMITS.firstBuiltYear)
@@ -72,12 +70,7 @@ export const priceCheckQuerySchema = Joi.object<PriceCheckQuery>({
 });
 
 export const regionSearchQuerySchema = Joi.object<Required<RegionSearchQuery>>({
-  q: Joi.string()
-    .trim()
-    .normalize('NFC')
-    .allow('')
-    .max(MAX_SEARCH_LENGTH)
-    .required(),
+  q: typedText.allow('').max(MAX_SEARCH_LENGTH).required(),
   limit: Joi.number()
     .integer()
     .min(1)

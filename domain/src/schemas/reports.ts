@@ -1,5 +1,4 @@
 import Joi from 'joi';
-import { PHOTO_PATH_PATTERN } from '../api/media';
 import {
   MAX_REPORT_PHOTOS,
   MAX_REPORT_TEXT_LENGTH,
@@ -8,8 +7,8 @@ import {
   type ReportRequest,
   type Resolution,
 } from '../api/reports';
-import { typedText } from './accounts';
-import { idSchema } from './common';
+import { idSchema, typedText } from './common';
+import { photoPathsSchema } from './listings';
 
 const text = typedText.max(MAX_REPORT_TEXT_LENGTH);
 
@@ -29,11 +28,7 @@ export const reportFieldsSchema = Joi.object<ReportFields>(fields);
 export const reportSchema = Joi.object<ReportRequest>({
   ...fields,
   listingId: idSchema.required(),
-  photoPaths: Joi.array()
-    .items(Joi.string().pattern(PHOTO_PATH_PATTERN, 'uploaded photo'))
-    .unique()
-    .max(MAX_REPORT_PHOTOS)
-    .default([]),
+  photoPaths: photoPathsSchema.max(MAX_REPORT_PHOTOS).default([]),
 }).required();
 
 export const resolutionSchema = Joi.object<Resolution>({

@@ -1,14 +1,15 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_LENGTH, CODE_MINUTES } from '@villa/domain/api/accounts';
+import { MINUTE_MS } from '@villa/domain/durations';
 import type { Reader, Writer } from '../db/store';
+import { digest } from '../digest';
 import { ApiError } from '../http/errors';
-import { digest } from './digest';
 
 const TRIES_PER_CODE = 5;
 const STARTS_PER_HOUR = { address_hash: 5, caller_hash: 60 };
 
 function minutesBefore(now: Date, minutes: number): string {
-  return new Date(now.getTime() - minutes * 60_000).toISOString();
+  return new Date(now.getTime() - minutes * MINUTE_MS).toISOString();
 }
 
 async function checkLimit(

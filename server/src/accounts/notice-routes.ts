@@ -4,7 +4,7 @@ import type {
 } from '@villa/domain/api/accounts';
 import { MAX_PAGE_SIZE, type PageQuery } from '@villa/domain/api/paging';
 import { announcementSchema } from '@villa/domain/schemas/accounts';
-import { idSchema, pageKeys } from '@villa/domain/schemas/common';
+import { idSchema, pageQuerySchema } from '@villa/domain/schemas/common';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
@@ -20,7 +20,7 @@ export function addNoticeRoutes(app: FastifyInstance, context: Context): void {
       config: { access: 'user' },
       schema: {
         summary: 'My inbox, newest first',
-        querystring: Joi.object(pageKeys),
+        querystring: pageQuerySchema,
       },
     },
     (request) =>

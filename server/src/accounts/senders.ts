@@ -2,7 +2,7 @@ import { CODE_MINUTES } from '@villa/domain/api/accounts';
 import { createTransport } from 'nodemailer';
 
 // Shorter than the app's own wait, so that the user reads the cause instead of a timeout.
-export const DELIVERY_WAIT_MS = 10_000;
+const DELIVERY_WAIT_MS = 10_000;
 
 function codeMessage(code: string): string {
   return `[Villa] 인증번호 ${code} (${CODE_MINUTES}분 유효). Sign-in code, valid ${CODE_MINUTES} min.`;

@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import type { Session } from '@villa/domain/api/accounts';
+import { DAY_MS } from '@villa/domain/durations';
 import type { Context } from '../context';
 import type { Writer } from '../db/store';
+import { digest } from '../digest';
 import type { Caller } from '../http/access';
-import { digest } from './digest';
 import { readUser, roleOf } from './users';
 
-const SESSION_MS = 30 * 24 * 60 * 60 * 1000;
+const SESSION_MS = 30 * DAY_MS;
 
 export async function openSession(
   tx: Writer,

@@ -1,7 +1,6 @@
 import type { PageQuery } from '@villa/domain/api/paging';
-import { idParamsSchema, pageKeys } from '@villa/domain/schemas/common';
+import { idParamsSchema, pageQuerySchema } from '@villa/domain/schemas/common';
 import type { FastifyInstance } from 'fastify';
-import Joi from 'joi';
 import type { Context } from '../context';
 import { callerOf } from '../http/access';
 import { recordInterest } from '../trends';
@@ -19,7 +18,7 @@ export function addFavouriteRoutes(
       config,
       schema: {
         summary: 'Your favourite listings',
-        querystring: Joi.object(pageKeys),
+        querystring: pageQuerySchema,
       },
     },
     (request) => readFavourites(context, callerOf(request), request.query),

@@ -1,11 +1,12 @@
-import { createHash } from 'node:crypto';
+import { DAY_MS } from '@villa/domain/durations';
 import type { FastifyRequest } from 'fastify';
 import type { Writer } from '../db/store';
+import { digest } from '../digest';
 import { invalidInput } from '../http/errors';
 
 const KEY_PATTERN = /^[\x21-\x7e]{1,128}$/;
 // Long enough for a form that waits on a phone, unsure whether it was sent.
-const KEY_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+const KEY_LIFETIME_MS = 30 * DAY_MS;
 
 interface Attempt {
   userId: string;
@@ -46,9 +47,7 @@ export async function createOnce(
     .execute();
 
   const identity = { user_id: userId, scope, key };
-  const bodyHash = createHash('sha256')
-    .update(JSON.stringify(body))
-    .digest('base64url');
+  const bodyHash = digest(JSON.stringify(body));
   const earlier = await tx
     .selectFrom('idempotency_keys')
     .select(['record_id', 'body_hash'])

@@ -1,4 +1,4 @@
-export { findListing, findListings, findVisibleListing } from './find';
+export { findListing, findVisibleListing } from './find';
 export { createOnce, idempotencyKeyOf } from './idempotency';
 export {
   eraseListingsOf,

@@ -4,14 +4,13 @@ import type {
   MyListingsResponse,
 } from '@villa/domain/api/listings';
 import type { PageQuery } from '@villa/domain/api/paging';
-import { idParamsSchema, pageKeys } from '@villa/domain/schemas/common';
+import { idParamsSchema, pageQuerySchema } from '@villa/domain/schemas/common';
 import {
   listingChangesSchema,
   newListingSchema,
   type ValidListing,
 } from '@villa/domain/schemas/listings';
 import type { FastifyInstance } from 'fastify';
-import Joi from 'joi';
 import type { Context } from '../context';
 import { readPage } from '../db/read-page';
 import type { Reader } from '../db/store';
@@ -112,7 +111,7 @@ export function addOwnerRoutes(app: FastifyInstance, context: Context): void {
       config,
       schema: {
         summary: 'Your listings of every status',
-        querystring: Joi.object(pageKeys),
+        querystring: pageQuerySchema,
       },
     },
     (request): Promise<MyListingsResponse> =>

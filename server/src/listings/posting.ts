@@ -15,7 +15,7 @@ import { forgetKeysOf } from './idempotency';
 import { markChanged } from './revisions';
 import { factColumns, factsOf } from './rows';
 import type { ListingRow } from './tables';
-import { storeValuation } from './valuations';
+import { storeValuations } from './valuations';
 
 export const MAX_DRAFTS = 100;
 
@@ -33,7 +33,7 @@ async function afterSaving(
   );
   await promoteToLister(tx, ownerId);
   if (listing.status === 'draft') return;
-  await storeValuation(tx, id, now);
+  await storeValuations(tx, [id], now);
   await markChanged(tx, [id]);
 }
 

@@ -1,6 +1,7 @@
 import type { Listing, ValuationResponse } from '@villa/domain/api/listings';
 import { chunksOf } from '@villa/domain/collections';
 import { koreanMonth, yearOf } from '@villa/domain/months';
+import { roundTo } from '@villa/domain/numbers';
 import { neighbourhoodNameOf } from '@villa/domain/regions';
 import { COMPARABLE_AREA_SHARE } from '@villa/domain/valuation';
 import type { Context } from '../context';
@@ -48,9 +49,9 @@ async function appraiseAll(
       : { band: null, comparableCount: 0 };
     rows.push({
       listing_id: listing.id,
-      low_krw: band && Math.round(band.lowKRW),
-      mid_krw: band && Math.round(band.midKRW),
-      high_krw: band && Math.round(band.highKRW),
+      low_krw: band && band.lowKRW,
+      mid_krw: band && band.midKRW,
+      high_krw: band && band.highKRW,
       comparable_count: comparableCount,
       from_month: window.from,
       to_month: window.to,
@@ -75,13 +76,13 @@ async function appraisePublished(
   return appraiseAll(db, published, now);
 }
 
-export async function storeValuation(
+export async function storeValuations(
   tx: Writer,
-  id: string,
+  ids: readonly string[],
   now: Date,
 ): Promise<void> {
-  await tx.deleteFrom('valuations').where('listing_id', '=', id).execute();
-  await insertRows(tx, 'valuations', await appraisePublished(tx, [id], now));
+  await tx.deleteFrom('valuations').where('listing_id', 'in', ids).execute();
+  await insertRows(tx, 'valuations', await appraisePublished(tx, ids, now));
 }
 
 /** They were computed outside the write lock, so one that an edit has stored meanwhile stays. */
@@ -147,7 +148,7 @@ export async function readValuation(
   const row =
     stored ?? ((await appraiseAll(db, [listing], now))[0] as ValuationRow);
   const areaTimes = (factor: number): number =>
-    Number((listing.areaM2 * factor).toFixed(2));
+    roundTo(listing.areaM2 * factor, 2);
   const valuation = {
     listingId: listing.id,
     lowKRW: row.low_krw,

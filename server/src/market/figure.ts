@@ -3,6 +3,7 @@ import {
   type PriceFigure,
   THIN_SAMPLE,
 } from '@villa/domain/api/prices';
+import { roundTo } from '@villa/domain/numbers';
 import { quartiles } from '@villa/domain/quantiles';
 
 // The notch of a box plot: about a 95% interval for the median.
@@ -34,8 +35,4 @@ export function changeBetween(
     percent: roundTo((100 * move) / before.medianPerM2, 1),
     beyondNoise: Math.abs(move) > noiseOf(before) + noiseOf(after),
   };
-}
-
-export function roundTo(value: number, decimals: number): number {
-  return Number(value.toFixed(decimals));
 }

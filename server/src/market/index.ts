@@ -1,4 +1,4 @@
 export { requireRegion } from './region';
 export { searchPlaces } from './search/search-places';
-export { type HomeToValue, type Valuer, createValuer } from './valuer';
+export { type Valuer, createValuer } from './valuer';
 export { warmMarket } from './warm';

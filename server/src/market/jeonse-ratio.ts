@@ -6,17 +6,17 @@ import {
   POOLED_SAMPLE,
   type RegionQuery,
 } from '@villa/domain/api/prices';
+import { addTo } from '@villa/domain/collections';
 import { isBasement } from '@villa/domain/deals';
+import { roundTo } from '@villa/domain/numbers';
 import { quantile } from '@villa/domain/quantiles';
 import { neighbourhoodNameOf } from '@villa/domain/regions';
 import { isAreaWithin } from '@villa/domain/valuation';
 import type { DealBatch } from '../deals';
-import { roundTo } from './figure';
 import { type Market, keep, latestWindow } from './market';
 import { districtCodesOf, requireRegion } from './region';
 import {
   type Selection,
-  addTo,
   forEachMarketDeal,
   neighbourhoodAt,
   selectType,

@@ -7,8 +7,8 @@ import type { ListedDeal } from '@villa/domain/api/prices';
 import { DealFlag, isBasement } from '@villa/domain/deals';
 import { daysInMonth } from '@villa/domain/months';
 import { neighbourhoodCode } from '@villa/domain/regions';
-import type { DealBatch } from '../deals';
-import { neighbourhoodAt, unitPriceAt } from './selection';
+import { type DealBatch, dealAt } from '../deals';
+import { unitPriceAt } from './selection';
 
 const LAST_THIRD_BEGINS = 21;
 
@@ -23,25 +23,35 @@ function leftOutReason(flags: number): ListedDeal['leftOut'] {
 }
 
 function listedDeal({ batch, index }: DealRef): ListedDeal {
-  const { dealType, districtCode, month } = batch;
-  const flags = batch.flags[index] ?? 0;
-  const day = batch.day[index] ?? 0;
-  const floor = batch.floor[index] ?? 0;
+  const {
+    dealType,
+    districtCode,
+    neighbourhood,
+    month,
+    day,
+    floor,
+    builtYear,
+    flags,
+    lot,
+    building,
+    price,
+    areaM2,
+  } = dealAt(batch, index);
   const endOfThird = day < LAST_THIRD_BEGINS ? day + 9 : daysInMonth(month);
   return {
     id: `${dealType}-${districtCode}-${month}-${index}`,
     dealType,
-    regionCode: neighbourhoodCode(districtCode, neighbourhoodAt(batch, index)),
-    lot: batch.lots[index] ?? '',
-    building: batch.buildings[index] ?? '',
+    regionCode: neighbourhoodCode(districtCode, neighbourhood),
+    lot,
+    building,
     month,
     day,
     lastDay: flags & DealFlag.dayIsRange ? endOfThird : null,
-    price: batch.price[index] ?? 0,
-    areaM2: batch.areaM2[index] ?? 0,
+    price,
+    areaM2,
     pricePerM2: Math.round(unitPriceAt(batch, index)),
     floor: floor || null,
-    builtYear: batch.builtYear[index] || null,
+    builtYear: builtYear || null,
     basement: isBasement(floor),
     direct: (flags & DealFlag.direct) !== 0,
     renewal: (flags & DealFlag.renewal) !== 0,

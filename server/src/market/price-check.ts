@@ -2,13 +2,13 @@ import type { PriceCheck, PriceCheckQuery } from '@villa/domain/api/prices';
 import { dealTypeOf } from '@villa/domain/categories';
 import type { DealType } from '@villa/domain/deals';
 import { koreanMonth, yearOf } from '@villa/domain/months';
+import { roundTo } from '@villa/domain/numbers';
 import {
   VALUATION_MONTHS,
   type ValueBand,
   appraise,
   comparableValues,
 } from '@villa/domain/valuation';
-import { roundTo } from './figure';
 import { type Market, latestWindow } from './market';
 import { requireOffer } from './region';
 import { columnsOf, selectType } from './selection';

@@ -6,13 +6,13 @@ import {
   THIN_SAMPLE,
 } from '@villa/domain/api/prices';
 import { dealTypeOf } from '@villa/domain/categories';
+import { addTo } from '@villa/domain/collections';
 import { type Region, neighbourhoodCode } from '@villa/domain/regions';
 import { figureOf } from './figure';
 import { type Market, keep, latestWindow } from './market';
 import { nameOf, regionOf, requireOffer, requireRegion } from './region';
 import {
   type Selection,
-  addTo,
   forEachMarketDeal,
   neighbourhoodAt,
   selectCategory,

@@ -110,13 +110,3 @@ export function columnsOf(selection: Selection): DealColumns {
   });
   return { unitPrice, areaM2, builtYear };
 }
-
-export function addTo<Key, Value>(
-  groups: Map<Key, Value[]>,
-  key: Key,
-  value: Value,
-): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
-}

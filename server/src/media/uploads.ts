@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { UNUSED_PHOTO_DAYS } from '@villa/domain/api/media';
+import { DAY_MS } from '@villa/domain/durations';
 import type { Context } from '../context';
 import type { Reader } from '../db/store';
 import { ApiError } from '../http/errors';
@@ -8,7 +9,6 @@ import { preparePhoto } from './prepare';
 import './tables';
 
 export const PHOTO_QUOTA = { count: 5000, bytes: 1024 ** 3 };
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function checkQuota(
   db: Reader,

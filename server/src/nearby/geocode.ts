@@ -5,6 +5,7 @@ import {
   SEARCH_RESULT_LIMIT,
 } from '@villa/domain/api/nearby';
 import type { SearchMatch } from '@villa/domain/api/regions';
+import { groupBy } from '@villa/domain/collections';
 import type { LatLng } from '@villa/domain/distance';
 import { districtsUnder, findRegion, regionLabel } from '@villa/domain/regions';
 import type { Store } from '../db/store';
@@ -12,7 +13,6 @@ import { searchPlaces } from '../market';
 import {
   type MapPoint,
   type Network,
-  groupBy,
   loadNetwork,
   neighbourhoodCentres,
   pointsIn,

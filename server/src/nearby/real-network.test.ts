@@ -1,9 +1,9 @@
 import { METRO_AREAS } from '@villa/domain/api/nearby';
+import { groupBy } from '@villa/domain/collections';
 import { metresBetween } from '@villa/domain/distance';
 import { quantile } from '@villa/domain/quantiles';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import {
-  groupBy,
   linesByNeighbourhood,
   loadNetwork,
   neighbourhoodCentres,

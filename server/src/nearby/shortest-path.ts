@@ -1,11 +1,6 @@
 import type { Nearby, Station } from '@villa/domain/api/nearby';
-import {
-  type Link,
-  cheapest,
-  groupBy,
-  loadNetwork,
-  perReferenceVersion,
-} from '../reference';
+import { groupBy, cheapest } from '@villa/domain/collections';
+import { type Link, loadNetwork, perReferenceVersion } from '../reference';
 import { CHANGE_MINUTES, rideMinutes, waitMinutes } from './timing';
 
 /** A ride to the next station. `platform` stands for being there on this line's train. */

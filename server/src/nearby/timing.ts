@@ -1,3 +1,4 @@
+import { DAY_MS } from '@villa/domain/durations';
 import { type Link, type Service, serviceOf } from '../reference';
 import { metresBetween } from '@villa/domain/distance';
 import { koreanDay } from '@villa/domain/months';
@@ -15,8 +16,6 @@ const STARTING_AND_BRAKING_SECONDS = 25;
 export const DWELL_SECONDS = 30;
 /** On foot between the platforms of an interchange. */
 export const CHANGE_MINUTES = 3;
-
-const DAY_MS = 86_400_000;
 
 export function trackMetres({ from, to }: Link): number {
   return Math.round(metresBetween(from, to) * TRACK_PER_STRAIGHT_METRE);

@@ -1,4 +1,4 @@
-export { cheapest, groupBy } from './collections';
+export { groupBy } from '@villa/domain/collections';
 export {
   type ReferenceReport,
   importReference,
@@ -14,16 +14,9 @@ export { metroAreaOfRegion } from './network/metro-areas';
 export {
   type ServingLine,
   linesByNeighbourhood,
-  linesServingPoint,
   nearestStations,
 } from './network/serving';
-export type { ReferenceTable } from './readers/read-rows';
-export {
-  type PointKind,
-  type ReferenceCounts,
-  isCovered,
-  referenceCounts,
-} from './store/coverage';
+export { isCovered, referenceCounts } from './store/coverage';
 export {
   type MapPoint,
   nearestPoints,

@@ -5,7 +5,11 @@ import {
   type ReportStatus,
   type Resolution,
 } from '@villa/domain/api/reports';
-import { idParamsSchema, pageKeys } from '@villa/domain/schemas/common';
+import {
+  idParamsSchema,
+  pageKeys,
+  pageQuerySchema,
+} from '@villa/domain/schemas/common';
 import { reportSchema, resolutionSchema } from '@villa/domain/schemas/reports';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
@@ -40,7 +44,7 @@ export function addReportsRoutes(app: FastifyInstance, context: Context): void {
       config: { access: 'user' },
       schema: {
         summary: 'My reports, newest first',
-        querystring: Joi.object(pageKeys),
+        querystring: pageQuerySchema,
       },
     },
     (request) =>

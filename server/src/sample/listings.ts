@@ -3,8 +3,10 @@ import type {
   ListingRequest,
 } from '@villa/domain/api/listings';
 import { boxAround, type LatLng } from '@villa/domain/distance';
+import { HOUR_MS } from '@villa/domain/durations';
 import { listingTitle } from '@villa/domain/listings';
 import { koreanMonth, yearOf } from '@villa/domain/months';
+import { roundTo } from '@villa/domain/numbers';
 import { districtCodeOf, regionLabel } from '@villa/domain/regions';
 import { listingSchema } from '@villa/domain/schemas/listings';
 import { CHOSEN_THEMES } from '@villa/domain/themes';
@@ -22,7 +24,7 @@ type Spot = LatLng & { regionCode: string };
 
 const LISTING_COUNT = 150;
 const SCATTER_METRES = 400;
-const HOUR_MS = 60 * 60 * 1000;
+
 /** Where the deals are too few to price a home by. */
 const USUAL_WON_PER_M2 = 2_500_000;
 const DEAL_TYPES: readonly ListingDealType[] = [
@@ -43,19 +45,19 @@ const NEAR_CITY_HALL: readonly Spot[] = [
 const DESCRIPTION =
   '예시 매물입니다. 집, 가격, 그림은 모두 자동으로 만든 것이며 실제 매물이 아닙니다.\nA sample listing: the home, its price and its pictures are generated.';
 
-const roundTo = (step: number, won: number): number =>
+const inStepsOf = (step: number, won: number): number =>
   Math.max(1, Math.round(won / step)) * step;
 
 function pricesOf(dealType: ListingDealType, value: number): ListingRequest {
   if (dealType === 'monthly')
     return {
-      deposit: roundTo(5e6, value * 0.07),
-      monthlyRent: roundTo(5e4, value * 0.0028),
+      deposit: inStepsOf(5e6, value * 0.07),
+      monthlyRent: inStepsOf(5e4, value * 0.0028),
     };
-  if (dealType === 'jeonse') return { deposit: roundTo(5e6, value) };
+  if (dealType === 'jeonse') return { deposit: inStepsOf(5e6, value) };
   return {
-    salePrice: roundTo(1e6, value),
-    moveInCost: dealType === 'presale' ? roundTo(5e6, value * 0.2) : null,
+    salePrice: inStepsOf(1e6, value),
+    moveInCost: dealType === 'presale' ? inStepsOf(5e6, value * 0.2) : null,
   };
 }
 
@@ -67,7 +69,7 @@ async function sampleHome(
 ): Promise<ListingRequest> {
   const dealType = random.pick(DEAL_TYPES);
   const rooms = random.pick([1, 2, 2, 3, 3, 3, 4]);
-  const areaM2 = Number(((14 + rooms * 15) * random.factor(0.08)).toFixed(2));
+  const areaM2 = roundTo((14 + rooms * 15) * random.factor(0.08), 2);
   const builtYear =
     dealType === 'presale' ? thisYear : thisYear - random.integer(3, 28);
   const home = {

@@ -1,14 +1,16 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { groupBy } from '@villa/domain/collections';
 import { type LatLng, boxAround } from '@villa/domain/distance';
 import { regionLabel } from '@villa/domain/regions';
-import { groupBy, medianPosition } from '../reference';
+import { SAMPLE_NOTICE } from '../records';
+import { medianPosition } from '../reference';
 import { randomFor } from './random';
 import { SAMPLE_LINES, SAMPLE_STATIONS } from './reference/stations';
 
 type Row = (string | number)[];
 
-const SAMPLE_LABEL = '□ 예시 자료: 생성된 자료이며 실제 위치가 아닙니다.';
+const SAMPLE_LABEL = `${SAMPLE_NOTICE}: 생성된 자료이며 실제 위치가 아닙니다.`;
 const SCATTER_METRES = 600;
 
 /** The neighbourhoods that have sample stations, schools and places. */

@@ -2,4 +2,4 @@ export { recordInterest } from './interest/record';
 export { rollUpInterest, storeInterestMonth } from './interest/roll-up';
 export type { Visit } from './interest/visits';
 export { warmTrends } from './load-figures';
-export { type PlacementShares, placementShares } from './placement';
+export { placementShares } from './placement';

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Line } from '@villa/domain/api/nearby';
 import type { TrendMeasure } from '@villa/domain/api/trends';
 import type { LatLng } from '@villa/domain/distance';
@@ -6,6 +5,7 @@ import { FIRST_MONTH, type Month } from '@villa/domain/months';
 import type { Context } from '../context';
 import { perFiguresVersion } from '../db/figures-version';
 import type { Reader } from '../db/store';
+import { pace } from '../pace';
 import {
   linesByNeighbourhood,
   loadNetwork,
@@ -40,9 +40,6 @@ interface Snapshot {
   interestMonths: { month: Month; cells: string }[];
 }
 
-// A few milliseconds of work each.
-const ROWS_PER_TURN = 500;
-
 async function readSnapshot(db: Reader): Promise<Snapshot> {
   const { lines } = await loadNetwork(db);
   return {
@@ -67,15 +64,15 @@ async function build({
     sale: new DealCubeBuilder(coverage.latestMonth('sale') ?? FIRST_MONTH),
     jeonse: new DealCubeBuilder(coverage.latestMonth('jeonse') ?? FIRST_MONTH),
   };
-  let rows = 0;
+
   for (const districtMonth of districtMonths) {
-    if (rows++ % ROWS_PER_TURN === 0) await letOthersRun();
+    await pace();
     builders[districtMonth.dealType].add(districtMonth);
   }
   for (const builder of Object.values(builders)) {
     for (const districtCode of builder.districtCodes) {
       builder.finish(districtCode, reference.serving);
-      await letOthersRun();
+      await pace();
     }
   }
   return {
@@ -108,7 +105,7 @@ export async function warmTrends(context: Context): Promise<void> {
   // The snapshot needs these. Taken one at a time, they let lookups in between.
   for (const part of [readCoverage, loadNetwork, linesByNeighbourhood]) {
     await context.store.read<unknown>(part);
-    await letOthersRun();
+    await pace();
   }
   await loadFigures(context);
 }

@@ -1,16 +1,9 @@
+import type { PlacementShares } from '@villa/domain/api/status';
 import { DEAL_TYPES } from '@villa/domain/deals';
 import { DISTRICTS } from '@villa/domain/regions';
 import type { Context } from '../context';
 import { totalOf } from './cube';
 import { loadFigures } from './load-figures';
-
-/** Shares of all market deals, from 0 to 1. */
-export interface PlacementShares {
-  /** In a neighbourhood that no line serves today. */
-  notNearLine: number;
-  /** In a neighbourhood with no known centre, which may be nearer to a line than we can tell. */
-  noCentre: number;
-}
 
 /** Null while there are no deals. Call it outside `store.read` and `store.write`. */
 export async function placementShares(

@@ -1,7 +1,5 @@
-import type { ColumnDefinitionBuilder, SchemaModule } from 'kysely';
-
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull();
+import type { SchemaModule } from 'kysely';
+import { key, required } from './columns';
 
 export async function createReferenceTables(
   schema: SchemaModule,
@@ -67,7 +65,7 @@ export async function createReferenceTables(
 
   await schema
     .createTable('neighbourhood_centres')
-    .addColumn('region_code', 'text', (column) => column.primaryKey())
+    .addColumn('region_code', 'text', key)
     .addColumn('district_code', 'text', required)
     .addColumn('lat', 'double precision', required)
     .addColumn('lng', 'double precision', required)

@@ -1,53 +1,39 @@
-import type { ColumnDefinitionBuilder, SchemaModule } from 'kysely';
-
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull();
-const zero = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull().defaultTo(0);
-const user = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull().references('users.id').onDelete('cascade');
+import type { SchemaModule } from 'kysely';
+import { belongsTo, key, required, withDefault } from './columns';
 
 export async function createAccountsTables(
   schema: SchemaModule,
 ): Promise<void> {
   await schema
     .createTable('users')
-    .addColumn('id', 'text', (column) => column.primaryKey())
+    .addColumn('id', 'text', key)
     .addColumn('email', 'text', (column) => column.unique())
     .addColumn('phone', 'text', (column) => column.unique())
-    .addColumn('display_name', 'text', (column) =>
-      column.notNull().defaultTo(''),
-    )
-    .addColumn('is_lister', 'integer', zero)
-    .addColumn('is_moderator', 'integer', zero)
-    .addColumn('gender', 'text', (column) =>
-      column.notNull().defaultTo('unstated'),
-    )
+    .addColumn('display_name', 'text', withDefault(''))
+    .addColumn('is_lister', 'integer', withDefault(0))
+    .addColumn('is_moderator', 'integer', withDefault(0))
+    .addColumn('gender', 'text', withDefault('unstated'))
     .addColumn('workplace_lat', 'double precision')
     .addColumn('workplace_lng', 'double precision')
     .addColumn('workplace_label', 'text')
-    .addColumn('interest_regions', 'text', (column) =>
-      column.notNull().defaultTo('[]'),
-    )
-    .addColumn('interest_themes', 'text', (column) =>
-      column.notNull().defaultTo('[]'),
-    )
+    .addColumn('interest_regions', 'text', withDefault('[]'))
+    .addColumn('interest_themes', 'text', withDefault('[]'))
     .addColumn('push_token', 'text')
-    .addColumn('notify_opt_in', 'integer', zero)
-    .addColumn('reward_points', 'integer', zero)
+    .addColumn('notify_opt_in', 'integer', withDefault(0))
+    .addColumn('reward_points', 'integer', withDefault(0))
     .addColumn('created_at', 'text', required)
     .execute();
 
   await schema
     .createTable('sessions')
-    .addColumn('token_hash', 'text', (column) => column.primaryKey())
-    .addColumn('user_id', 'text', user)
+    .addColumn('token_hash', 'text', key)
+    .addColumn('user_id', 'text', belongsTo('users.id'))
     .addColumn('expires_at', 'text', required)
     .execute();
 
   await schema
     .createTable('sign_in_codes')
-    .addColumn('id', 'text', (column) => column.primaryKey())
+    .addColumn('id', 'text', key)
     .addColumn('address_hash', 'text', required)
     .addColumn('caller_hash', 'text', required)
     .addColumn('code_hash', 'text', required)
@@ -57,12 +43,12 @@ export async function createAccountsTables(
 
   await schema
     .createTable('notices')
-    .addColumn('user_id', 'text', user)
+    .addColumn('user_id', 'text', belongsTo('users.id'))
     .addColumn('id', 'text', required)
     .addColumn('kind', 'text', required)
     .addColumn('title', 'text', required)
     .addColumn('body', 'text', required)
-    .addColumn('is_read', 'integer', zero)
+    .addColumn('is_read', 'integer', withDefault(0))
     .addColumn('created_at', 'text', required)
     .addPrimaryKeyConstraint('notices_key', ['user_id', 'id'])
     .execute();

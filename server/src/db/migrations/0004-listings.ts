@@ -1,13 +1,5 @@
-import type { ColumnDefinitionBuilder, SchemaModule } from 'kysely';
-
-type ColumnRule = (column: ColumnDefinitionBuilder) => ColumnDefinitionBuilder;
-
-const required: ColumnRule = (column) => column.notNull();
-const key: ColumnRule = (column) => column.primaryKey().notNull();
-const belongsTo =
-  (target: string): ColumnRule =>
-  (column) =>
-    column.notNull().references(target).onDelete('cascade');
+import type { SchemaModule } from 'kysely';
+import { belongsTo, key, required } from './columns';
 
 const INDEXES = [
   ['listings', 'owner_id', 'updated_at'],

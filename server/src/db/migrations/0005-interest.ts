@@ -1,15 +1,14 @@
 import type { SchemaModule } from 'kysely';
+import { belongsTo, key, required } from './columns';
 
 export async function createInterestTables(
   schema: SchemaModule,
 ): Promise<void> {
   await schema
     .createTable('interest_events')
-    .addColumn('user_id', 'text', (column) =>
-      column.notNull().references('users.id').onDelete('cascade'),
-    )
-    .addColumn('month', 'text', (column) => column.notNull())
-    .addColumn('region_code', 'text', (column) => column.notNull())
+    .addColumn('user_id', 'text', belongsTo('users.id'))
+    .addColumn('month', 'text', required)
+    .addColumn('region_code', 'text', required)
     .addPrimaryKeyConstraint('interest_events_key', [
       'user_id',
       'month',
@@ -24,7 +23,7 @@ export async function createInterestTables(
 
   await schema
     .createTable('interest_months')
-    .addColumn('month', 'text', (column) => column.primaryKey())
-    .addColumn('cells', 'text', (column) => column.notNull())
+    .addColumn('month', 'text', key)
+    .addColumn('cells', 'text', required)
     .execute();
 }

@@ -1,13 +1,14 @@
 import type { SchemaModule } from 'kysely';
+import { required } from './columns';
 
 export async function createFeedTables(schema: SchemaModule): Promise<void> {
   await schema
     .createTable('feed_reads')
-    .addColumn('deal_type', 'text', (column) => column.notNull())
-    .addColumn('month', 'text', (column) => column.notNull())
-    .addColumn('province_code', 'text', (column) => column.notNull())
-    .addColumn('read_in', 'text', (column) => column.notNull())
-    .addColumn('row_count', 'integer', (column) => column.notNull())
+    .addColumn('deal_type', 'text', required)
+    .addColumn('month', 'text', required)
+    .addColumn('province_code', 'text', required)
+    .addColumn('read_in', 'text', required)
+    .addColumn('row_count', 'integer', required)
     .addPrimaryKeyConstraint('feed_reads_key', [
       'deal_type',
       'month',

@@ -1,22 +1,16 @@
-import type { ColumnDefinitionBuilder, SchemaModule } from 'kysely';
-
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull();
-const user = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull().references('users.id').onDelete('cascade');
+import type { SchemaModule } from 'kysely';
+import { belongsTo, key, required } from './columns';
 
 export async function createConsultationsTables(
   schema: SchemaModule,
 ): Promise<void> {
   await schema
     .createTable('consultations')
-    .addColumn('id', 'text', (column) => column.primaryKey())
-    .addColumn('listing_id', 'text', (column) =>
-      column.notNull().references('listings.id').onDelete('cascade'),
-    )
+    .addColumn('id', 'text', key)
+    .addColumn('listing_id', 'text', belongsTo('listings.id'))
     .addColumn('listing_name', 'text', required)
-    .addColumn('lister_id', 'text', user)
-    .addColumn('requester_id', 'text', user)
+    .addColumn('lister_id', 'text', belongsTo('users.id'))
+    .addColumn('requester_id', 'text', belongsTo('users.id'))
     .addColumn('name', 'text', required)
     .addColumn('phone', 'text', required)
     .addColumn('preferred_time', 'text', required)
@@ -29,7 +23,7 @@ export async function createConsultationsTables(
   // A report outlives its listing, for the reporter's record, and an upheld one its reporter, to keep the listing hidden.
   await schema
     .createTable('reports')
-    .addColumn('id', 'text', (column) => column.primaryKey())
+    .addColumn('id', 'text', key)
     .addColumn('listing_id', 'text', (column) =>
       column.references('listings.id').onDelete('set null'),
     )

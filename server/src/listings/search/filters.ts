@@ -1,6 +1,6 @@
 import type { Station } from '@villa/domain/api/nearby';
 import { isInBox } from '@villa/domain/distance';
-import { currentRegionCode, districtsUnder } from '@villa/domain/regions';
+import { districtsUnder, todaysCodes } from '@villa/domain/regions';
 import type { ListingSearch } from '@villa/domain/schemas/listing-search';
 import { ROOM_THEMES, type Theme } from '@villa/domain/themes';
 import { invalidInput } from '../../http/errors';
@@ -13,12 +13,6 @@ export type Filter = (entry: Entry) => boolean;
 const MAX_WORDS = 10;
 const ROOM_BITS = themeBits(ROOM_THEMES);
 const MANY_ROOMS = ROOM_THEMES.length;
-
-function todaysCodes(code: string): string[] {
-  const current = currentRegionCode(code);
-  if (current.status === 'unknown') return [];
-  return current.status === 'split' ? current.successors : [current.code];
-}
 
 export function inRegions(codes: readonly string[]): Filter {
   const wanted = new Set<string | null>(

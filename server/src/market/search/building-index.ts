@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { perFiguresVersion } from '../../db/figures-version';
 import type { Reader } from '../../db/store';
 import { readBatches } from '../../deals';
-import { pace } from '../pace';
+import { pace } from '../../pace';
 import { neighbourhoodAt } from '../selection';
 import { tidy } from './spelling';
 

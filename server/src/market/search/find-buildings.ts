@@ -1,7 +1,7 @@
 import type { BuildingMatch } from '@villa/domain/api/regions';
 import { neighbourhoodCode } from '@villa/domain/regions';
 import type { Reader } from '../../db/store';
-import { pace } from '../pace';
+import { pace } from '../../pace';
 import { regionOf } from '../region';
 import type { BuildingIndex, BuildingLines } from './building-index';
 import type { BuildingPatterns } from './building-patterns';

@@ -9,12 +9,12 @@ import {
 } from '@villa/domain/regions';
 import { OTHER_PROVINCE_NAMES } from '@villa/domain/regions/province-table';
 import type { Store } from '../../db/store';
+import { pace } from '../../pace';
 import { loadNetwork } from '../../reference';
 import {
   type NeighbourhoodCounts,
   readNeighbourhoodCounts,
 } from '../../statistics';
-import { pace } from '../pace';
 import { nameOf, regionOf } from '../region';
 import { countedNeighbourhoods } from '../region-lists';
 import type { Named } from './matching';

@@ -1,11 +1,11 @@
 import type { Line, Station } from '@villa/domain/api/nearby';
+import { groupBy, cheapest } from '@villa/domain/collections';
 import { type LatLng, metresBetween } from '@villa/domain/distance';
 import {
   nearestDistrict,
   neighbourhoodNameOf,
   romaniseName,
 } from '@villa/domain/regions';
-import { cheapest, groupBy } from '../collections';
 import { medianPosition } from '../median-position';
 import type { MendedStops } from './mend-stops';
 import type { Stop } from './stops';

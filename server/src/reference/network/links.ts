@@ -1,5 +1,5 @@
+import { groupBy, cheapest } from '@villa/domain/collections';
 import { quantile } from '@villa/domain/quantiles';
-import { cheapest, groupBy } from '../collections';
 import { LOOP_ENDS, PREVIOUS_STOPS } from './line-table';
 import { type Stop, metresApart } from './stops';
 

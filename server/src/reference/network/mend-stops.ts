@@ -1,5 +1,5 @@
 import type { Line } from '@villa/domain/api/nearby';
-import { groupBy } from '../collections';
+import { groupBy } from '@villa/domain/collections';
 import { contradictsAddress } from '../plausibility';
 import type { StationRow, StopOrderRow } from '../tables';
 import { inRunningOrder, linkListedStops, linkUnlistedStops } from './links';

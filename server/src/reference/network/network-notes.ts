@@ -1,4 +1,4 @@
-import { cheapest, groupBy } from '../collections';
+import { groupBy, cheapest } from '@villa/domain/collections';
 import type { MendedStops } from './mend-stops';
 import { type Stop, stopLabel } from './stops';
 
@@ -24,7 +24,7 @@ function cutOffIn(area: Stop[]): Stop[] {
   return area.filter((stop) => stop.position && !main?.has(stop));
 }
 
-export function cutOffStops(stops: Stop[]): Stop[] {
+function cutOffStops(stops: Stop[]): Stop[] {
   return [...groupBy(stops, (stop) => stop.line.city).values()].flatMap(
     cutOffIn,
   );

@@ -1,4 +1,5 @@
 import type { Nearby, Station } from '@villa/domain/api/nearby';
+import { groupBy } from '@villa/domain/collections';
 import {
   type LatLng,
   nearestFirst,
@@ -6,12 +7,11 @@ import {
 } from '@villa/domain/distance';
 import type { Month } from '@villa/domain/months';
 import { neighbourhoodNameOf } from '@villa/domain/regions';
-import { groupBy } from '../collections';
 import { perReferenceVersion } from '../version';
 import type { Network } from './build-network';
 import { loadStops, neighbourhoodCentres } from './load-network';
 
-export const SERVING_METRES = 1000;
+const SERVING_METRES = 1000;
 
 export interface ServingLine {
   lineKey: string;
@@ -62,15 +62,4 @@ export function nearestStations(
     ...station,
     walkingMinutes: walkingMinutes(station.metres),
   }));
-}
-
-/** The keys of the lines with a station within 1 km. */
-export function linesServingPoint(network: Network, point: LatLng): string[] {
-  return [
-    ...new Set(
-      nearestStations(network, point, SERVING_METRES).flatMap(
-        ({ lines }) => lines,
-      ),
-    ),
-  ];
 }

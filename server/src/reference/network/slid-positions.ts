@@ -1,6 +1,6 @@
 // The national file has runs of rows whose positions belong to the stop a few rows on, as happens
 // when one column of a spreadsheet is sorted alone. Interchanges give such a run away.
-import { cheapest } from '../collections';
+import { cheapest } from '@villa/domain/collections';
 import { type PartnersOf, type Stop, isAt, metresApart } from './stops';
 
 const MIN_WITNESSES = 3;

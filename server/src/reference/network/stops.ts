@@ -1,7 +1,7 @@
 import type { Line } from '@villa/domain/api/nearby';
+import { groupBy } from '@villa/domain/collections';
 import { type LatLng, metresBetween } from '@villa/domain/distance';
 import type { Month } from '@villa/domain/months';
-import { groupBy } from '../collections';
 import { searchKey } from '../names';
 import type { StationRow, StopOrderRow } from '../tables';
 import { NAMESAKES, SAME_STATIONS } from './line-table';

@@ -1,5 +1,5 @@
+import { cheapest } from '@villa/domain/collections';
 import type { LatLng } from '@villa/domain/distance';
-import { cheapest } from '../collections';
 import { medianPosition } from '../median-position';
 import { type PartnersOf, type Stop, isAt, metresApart } from './stops';
 

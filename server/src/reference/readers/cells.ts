@@ -1,11 +1,11 @@
 import { KOREA_BOX, type LatLng, isInBox } from '@villa/domain/distance';
+import { DAY_MS } from '@villa/domain/durations';
 import { OperatorError } from '../../operator-error';
 
 const YEAR_FIRST =
   /(?<!\d)((?:19|20)\d\d)(?:\D{1,2}(\d{1,2})\D{1,2}(\d{1,2})|(\d\d)(\d\d))(?!\d)/;
 const YEAR_LAST = /^(\d{1,2}|[a-z]{3,9})\W+(\d{1,2}|[a-z]{3,9})\W+\d{4}\b/i;
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 /** NaN for a cell that holds no number. None of these files has thousands, so a comma is a decimal mark. */
 export function readNumber(text: string): number {

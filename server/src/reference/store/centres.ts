@@ -1,7 +1,7 @@
+import { groupBy } from '@villa/domain/collections';
 import type { LatLng } from '@villa/domain/distance';
 import { insertRows } from '../../db/insert-rows';
 import type { Writer } from '../../db/store';
-import { groupBy } from '../collections';
 import { medianPosition } from '../median-position';
 import type { Stop } from '../network/stops';
 

@@ -1,21 +1,13 @@
 import type { PlaceCategory } from '@villa/domain/api/nearby';
+import type { ReferenceCounts } from '@villa/domain/api/status';
+import { groupBy } from '@villa/domain/collections';
 import { PROVINCES, provinceCodeOf } from '@villa/domain/regions';
 import type { Reader } from '../../db/store';
-import { groupBy } from '../collections';
 import { loadNetwork } from '../network/load-network';
 import type { Source } from '../tables';
 import { perReferenceVersion } from '../version';
 
 export type PointKind = 'school' | PlaceCategory;
-
-export interface ReferenceCounts {
-  lines: number;
-  stations: number;
-  /** Rows of the order of stops. */
-  orderedStops: number;
-  schools: number;
-  places: Record<PlaceCategory, number>;
-}
 
 const SOURCES: Record<PointKind, Source[]> = {
   school: ['schools'],

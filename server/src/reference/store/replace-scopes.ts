@@ -1,5 +1,5 @@
+import { groupBy } from '@villa/domain/collections';
 import type { Writer } from '../../db/store';
-import { groupBy } from '../collections';
 import { type Reading, countSkipped } from '../readers/read-rows';
 import type { Source } from '../tables';
 

@@ -1,6 +1,6 @@
 import { FIRST_MONTH, type Month } from '@villa/domain/months';
 import { findRegion } from '@villa/domain/regions';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { pace } from '../../pace';
 import { Cube, addAt, monthSlot, type Counts } from '../cube';
 import type { MeasureFigures } from '../measure-figures';
 import { scopesAbove } from '../scopes';
@@ -41,7 +41,7 @@ export async function interestFigures(
       rowsByCell.set(name, rows);
       for (const row of rows) addAt(row, slot, people);
     }
-    await letOthersRun();
+    await pace();
   }
   return {
     cube,
