@@ -13,6 +13,7 @@ import {
   linePath,
   linePaths,
   loneHeights,
+  stripesPath,
 } from '@/components/charts/paths';
 import { slotAt, slotX } from '@/components/charts/plot';
 
@@ -168,4 +169,10 @@ it('finds the month under a finger, and the nearest one beyond the ends', () => 
   for (let index = 0; index < 150; index += 1)
     expect(slotAt(plot, slotX(plot, index))).toBe(index);
   expect([slotAt(plot, -50), slotAt(plot, 900)]).toEqual([0, 149]);
+});
+
+it('draws one stripe for each run of marked months', () => {
+  expect(stripesPath(plotOf(4, 40), [true, true, false, true])).toBe(
+    'M40,200V0H60V200ZM70,200V0H80V200Z',
+  );
 });

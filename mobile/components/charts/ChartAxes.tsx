@@ -30,7 +30,7 @@ const useStyles = makeStyles(({ colors }) => ({
   layer: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
   rule: { position: 'absolute', height: 1, backgroundColor: colors.border },
   value: { position: 'absolute', left: 0, textAlign: 'right' },
-  month: { position: 'absolute', width: MONTH_LABEL_WIDTH + 8 },
+  month: { position: 'absolute', width: MONTH_LABEL_WIDTH },
 }));
 
 /** Grid lines and labels, to lie under a chart. Labels keep their size, since the plot cannot grow. */
@@ -81,7 +81,7 @@ export function ChartAxes({
             styles.month,
             {
               top: plot.top + plot.height + 4,
-              left: slotX(plot, index) - MONTH_LABEL_WIDTH / 2 - 4,
+              left: slotX(plot, index) - MONTH_LABEL_WIDTH / 2,
             },
           ]}
         >

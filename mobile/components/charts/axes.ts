@@ -16,7 +16,7 @@ export interface MonthTick {
 
 const MAX_TICKS = 6;
 /** Room for one month label and the gap after it. */
-export const MONTH_LABEL_WIDTH = 46;
+export const MONTH_LABEL_WIDTH = 50;
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 36, 60];
 
 /** An axis of at most six round values that holds `low` and `high`. */

@@ -4,16 +4,17 @@ import {
   type ReactElement,
   useCallback,
   useEffect,
+  useMemo,
   useRef,
   useState,
 } from 'react';
 import type { ScrollView } from 'react-native';
 import { RegionPicker } from '@/components/regions/RegionPicker';
 import { Screen } from '@/components/ui/Screen';
-import { ShareButton } from '@/components/ui/ShareButton';
 import { PRICES_KEY, pricesRead } from '@/hooks/prices/queries';
 import { usePriceView } from '@/hooks/prices/usePriceView';
 import { useReportInterest } from '@/hooks/prices/useReportInterest';
+import { useSettled } from '@/hooks/prices/useSettled';
 import { useFormat } from '@/hooks/useFormat';
 import { rememberRegion } from '@/stores/saved-regions';
 import { openBuilding } from '@/utils/prices/routes';
@@ -31,6 +32,10 @@ export function PriceLookup(): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const isKnown = findRegion(regionCode) !== undefined;
   const lookedUp = isChosen && isKnown ? regionCode : null;
+
+  const link = useMemo(() => linkOfView(view, unit), [view, unit]);
+  // A moment behind, so that a category switch does not wait for the header.
+  const sharedLink = useSettled(link) ?? link;
 
   useReportInterest(lookedUp);
   useEffect(() => {
@@ -64,13 +69,7 @@ export function PriceLookup(): ReactElement {
             regionCode={regionCode}
             onOpenPicker={setPicker}
             onPick={pick}
-            share={
-              <ShareButton
-                variant="floating"
-                path="/prices"
-                params={linkOfView(view, unit)}
-              />
-            }
+            link={sharedLink}
           />
         }
       >

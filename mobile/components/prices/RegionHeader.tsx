@@ -1,18 +1,20 @@
 import { findRegion } from '@villa/domain/regions';
-import { type ReactElement, type ReactNode, memo } from 'react';
+import { type ReactElement, memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PinButton } from '@/components/regions/PinButton';
 import { QuickRegionPills } from '@/components/regions/QuickRegionPills';
 import { GradientHeader } from '@/components/ui/GradientHeader';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Pill, PillStrip } from '@/components/ui/Pill';
+import { ShareButton } from '@/components/ui/ShareButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useQuickRegions } from '@/hooks/regions/useQuickRegions';
 import { useFormat } from '@/hooks/useFormat';
+import type { LinkParams } from '@/utils/prices/view';
 import { ownName, parentsLabel } from '@/utils/region-names';
 
 export type PickerMode = 'browse' | 'type';
@@ -21,7 +23,8 @@ interface RegionHeaderProps {
   regionCode: string;
   onOpenPicker: (mode: PickerMode) => void;
   onPick: (code: string) => void;
-  share: ReactNode;
+  /** What the share button sends. */
+  link: LinkParams;
 }
 
 const styles = StyleSheet.create({
@@ -29,11 +32,11 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
 });
 
-const Shortcuts = memo(function Shortcuts({
+function Shortcuts({
   regionCode,
   onOpenPicker,
   onPick,
-}: Omit<RegionHeaderProps, 'share'>): ReactElement {
+}: Omit<RegionHeaderProps, 'link'>): ReactElement {
   const { t } = useTranslation();
   const regions = useQuickRegions();
   const isAlone = regions.every(({ code }) => code === regionCode);
@@ -51,10 +54,10 @@ const Shortcuts = memo(function Shortcuts({
       />
     </PillStrip>
   );
-});
+}
 
-export function RegionHeader({
-  share,
+export const RegionHeader = memo(function RegionHeader({
+  link,
   ...props
 }: RegionHeaderProps): ReactElement {
   const { regionCode, onOpenPicker } = props;
@@ -89,7 +92,7 @@ export function RegionHeader({
           {isKnown && (
             <Row>
               <PinButton code={regionCode} variant="floating" />
-              <View>{share}</View>
+              <ShareButton variant="floating" path="/prices" params={link} />
             </Row>
           )}
         </Row>
@@ -97,4 +100,4 @@ export function RegionHeader({
       </Column>
     </GradientHeader>
   );
-}
+});

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppHeader } from '@/components/navigation/AppHeader';
+import { TabScene } from '@/components/navigation/TabScene';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -71,6 +72,7 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       backBehavior="history"
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{
         header,
         tabBarLabelPosition: 'below-icon',

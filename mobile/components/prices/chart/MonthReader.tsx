@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { MONTH_AXIS_HEIGHT } from '@/components/charts/ChartAxes';
 import { ChartCursor } from '@/components/charts/ChartCursor';
 import { ChartScrubber } from '@/components/charts/ChartScrubber';
+import { SteadyBox } from '@/components/charts/SteadyBox';
+import { typography } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { PLOTS_HEIGHT, type PriceChartModel } from '@/utils/prices/chart-model';
 import { isThin } from '@/utils/prices/figures';
 import { spokenPoint } from './describe-point';
-import { ComparedFigures, Readout } from './Readout';
+import { ComparedFigures, READOUT_HEIGHT, Readout } from './Readout';
 
 interface MonthReaderProps {
   model: PriceChartModel;
@@ -45,7 +47,9 @@ export function MonthReader({
   }));
   return (
     <>
-      <Readout point={point} onOpenDeals={openDeals} />
+      <SteadyBox height={READOUT_HEIGHT}>
+        <Readout point={point} onOpenDeals={openDeals} />
+      </SteadyBox>
       <View testID="price-chart" style={styles.chart}>
         {children}
         <ChartCursor plot={wholePlot} index={index} dots={dots} />
@@ -58,7 +62,11 @@ export function MonthReader({
           valueText={spokenPoint(point, t, format)}
         />
       </View>
-      {lines.length > 1 && <ComparedFigures lines={lines} index={index} />}
+      {lines.length > 1 && (
+        <SteadyBox height={lines.length * typography.small.lineHeight}>
+          <ComparedFigures lines={lines} index={index} />
+        </SteadyBox>
+      )}
     </>
   );
 }

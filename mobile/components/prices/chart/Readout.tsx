@@ -2,9 +2,9 @@ import type { PricePoint } from '@villa/domain/api/prices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChartLegend } from '@/components/charts/ChartLegend';
+import { LegendMark } from '@/components/charts/ChartLegend';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
@@ -19,9 +19,11 @@ interface ReadoutProps {
   onOpenDeals: () => void;
 }
 
+export const READOUT_HEIGHT = 50;
+
 const useStyles = makeStyles(({ colors }) => ({
   readout: {
-    paddingVertical: 6,
+    minHeight: READOUT_HEIGHT,
     paddingLeft: 10,
     paddingRight: space.xs,
     borderRadius: radius.control,
@@ -68,13 +70,20 @@ export function ComparedFigures({
   index: number;
 }): ReactElement {
   const format = useFormat();
+  const styles = useStyles();
   return (
     <View testID="compared">
       {lines.map(({ label, color, points }, place) => (
-        <Row key={place} spread>
-          <Column fill>
-            <ChartLegend items={[{ label, color, mark: 'line' }]} />
-          </Column>
+        <Row key={place}>
+          <LegendMark mark="line" color={color} />
+          <Text
+            variant="small"
+            color="secondary"
+            numberOfLines={1}
+            style={styles.words}
+          >
+            {label}
+          </Text>
           <Text variant="small" bold>
             {medianText(points[index], format)}
           </Text>

@@ -1,0 +1,130 @@
+import '@/lib/i18n';
+import { AREA_UNITS } from '@villa/domain/area';
+import { LANGUAGES } from '@villa/domain/money';
+import fc from 'fast-check';
+import { t } from 'i18next';
+import { gaugeShare } from '@/components/prices/check/BandGauge';
+import { buildingName } from '@/components/prices/deals/deal-words';
+import { createFormat } from '@/utils/format';
+import { alignTo, modelPriceChart } from '@/utils/prices/chart-model';
+import { needsCaution, summarisePeriod } from '@/utils/prices/figures';
+import { distinctName, nameWithin } from '@/utils/region-names';
+import { pointsOf } from './points';
+
+const modelOf = (series, format = createFormat('ko', 'm2')) =>
+  modelPriceChart(
+    series,
+    [{ label: '', color: '', points: series }],
+    256,
+    format,
+    t,
+  );
+
+describe('the chart’s model', () => {
+  it('keeps every mark inside the plot, under labels that all differ', () => {
+    fc.assert(
+      fc.property(
+        fc.array(fc.option(fc.integer({ min: 100_000, max: 40_000_000 })), {
+          minLength: 1,
+          maxLength: 150,
+        }),
+        fc.constantFrom(...LANGUAGES),
+        fc.constantFrom(...AREA_UNITS),
+        (medians, language, unit) => {
+          fc.pre(medians.some((median) => median !== null));
+          const { pricePlot, priceLabels, lines, band } = modelOf(
+            pointsOf(medians),
+            createFormat(language, unit),
+          )!;
+          const ys = [
+            ...lines[0]!.heights,
+            ...band!.lower,
+            ...band!.upper,
+          ].filter((y) => y !== null);
+          expect(Math.min(...ys)).toBeGreaterThan(pricePlot.top - 0.01);
+          expect(Math.max(...ys)).toBeLessThan(
+            pricePlot.top + pricePlot.height + 0.01,
+          );
+          expect(new Set(priceLabels).size).toBe(priceLabels.length);
+          expect(lines[0]!.heights.map((y) => y === null)).toEqual(
+            medians.map((median) => median === null),
+          );
+        },
+      ),
+      { seed: 201606, numRuns: 200 },
+    );
+  });
+
+  it('has round labels in pyeong too', () => {
+    expect(
+      modelOf(pointsOf([3_000_000, 3_288_560]), createFormat('ko', 'pyeong'))!
+        .priceLabels,
+    ).toEqual(['800만', '1,000만', '1,200만', '1,400만']);
+  });
+
+  it('is null when no month has a price', () => {
+    expect(modelOf(pointsOf([null, null]))).toBeNull();
+  });
+
+  it('matches an overlay by month, where it ends earlier', () => {
+    const series = pointsOf([1, 2, 3]);
+    expect(alignTo(series.slice(1), series.slice(0, 2))).toEqual([
+      series[1],
+      undefined,
+    ]);
+  });
+});
+
+it('lets no thin or provisional month set a record', () => {
+  const [low, high, thin, provisional] = pointsOf([2e6, 3e6, 9e6, 1e6]);
+  expect(
+    summarisePeriod([
+      low,
+      high,
+      { ...thin, sampleCount: 4 },
+      { ...provisional, provisional: true },
+    ]),
+  ).toEqual({
+    dealCount: 31,
+    monthsWithDeals: 4,
+    highest: high,
+    lowest: low,
+  });
+});
+
+it('cautions on every ratio that reads as 80.0% or more', () => {
+  expect([0.7994, 0.7996, 0.8, 1.2].map(needsCaution)).toEqual([
+    false,
+    true,
+    true,
+    true,
+  ]);
+});
+
+it('places a price against the band, also when the band has no width', () => {
+  const band = { lowKRW: 200, midKRW: 240, highKRW: 300 };
+  expect([1, 200, 300, 9000].map((won) => gaugeShare(band, won))).toEqual([
+    0.03, 0.25, 0.75, 0.97,
+  ]);
+  expect(gaugeShare({ lowKRW: 5, midKRW: 5, highKRW: 5 }, 5)).toBe(0.5);
+});
+
+it('takes a lot number in place of a name as no name', () => {
+  expect(
+    ['', '(100-1)', '산12', '한빛빌라(100-1)'].map((name) =>
+      buildingName(name, t),
+    ),
+  ).toEqual([...Array(3).fill('Unnamed building'), '한빛빌라(100-1)']);
+});
+
+it('names a region just fully enough', () => {
+  expect(distinctName('11500', ['11500', '11620'], 'ko')).toBe('강서구');
+  expect(distinctName('11500', ['26440'], 'ko')).toBe('서울 강서구');
+  expect(distinctName('11680-신사동', ['11380-신사동'], 'ko')).toBe(
+    '서울 강남구 신사동',
+  );
+  expect([
+    nameWithin('41111', '41', 'ko'),
+    nameWithin('41111', '41110', 'ko'),
+  ]).toEqual(['수원시 장안구', '장안구']);
+});

@@ -1,0 +1,13 @@
+import { addMonths } from '@villa/domain/months';
+
+/** Months from 2014-07 with these medians. Null is a month with no deal. */
+export const pointsOf = (medians, sampleCount = 9) =>
+  medians.map((median, index) => ({
+    month: addMonths('2014-07', index),
+    medianPerM2: median,
+    p25PerM2: median && median * 0.9,
+    p75PerM2: median && median * 1.2,
+    sampleCount: median === null ? 0 : sampleCount,
+    loaded: true,
+    provisional: false,
+  }));

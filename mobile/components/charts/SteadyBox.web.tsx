@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import type { SteadyBoxProps } from './SteadyBox';
+
+/** Spares the browser a layout of the whole page for each change. Containment only does so outside a flex box. */
+export function SteadyBox({ height, children }: SteadyBoxProps): ReactElement {
+  return (
+    <div>
+      <div style={{ height, display: 'grid', contain: 'size layout' }}>
+        {children}
+      </div>
+    </div>
+  );
+}
