@@ -1,4 +1,5 @@
 import type { Theme } from '../themes';
+import type { ListingName } from './consultations';
 
 export const ROLES = ['seeker', 'lister', 'moderator'] as const;
 export type Role = (typeof ROLES)[number];
@@ -68,11 +69,13 @@ export interface AnnouncementSent {
   recipients: number;
 }
 
-/** For a consultation, `title` is the listing's and `body` is empty. */
+/** For a consultation, `title` is the listing's in Korean and `body` is empty. */
 export interface NoticeContent {
   kind: Announcement['kind'] | 'consultation';
   title: string;
   body: string;
+  /** For a consultation, so that the app can name the listing in either language. */
+  listing?: ListingName;
 }
 
 /** An item of `GET /me/notices`. */

@@ -98,6 +98,8 @@ export type PlacesResponse = NearbyList<Place>;
 export interface GeocodeResult extends LatLng {
   kind: 'region' | 'building' | 'station' | 'school' | 'place';
   name: string;
+  /** For a region or a station. */
+  nameEn?: string;
   /** In Korean, such as 서울 강서구 화곡동 1056-3. */
   address: string;
   /** A neighbourhood where it is known, otherwise a district. */

@@ -4,6 +4,7 @@ import type {
   Notice,
   NoticeContent,
 } from '@villa/domain/api/accounts';
+import type { ListingName } from '@villa/domain/api/consultations';
 import type { Page, PageQuery } from '@villa/domain/api/paging';
 import { readPage } from '../db/read-page';
 import type { Reader, Writer } from '../db/store';
@@ -11,13 +12,14 @@ import type { Reader, Writer } from '../db/store';
 export async function notify(
   tx: Writer,
   userId: string,
-  content: NoticeContent,
+  { listing, ...content }: NoticeContent,
   now: Date,
 ): Promise<void> {
   await tx
     .insertInto('notices')
     .values({
       ...content,
+      listing_name: listing && JSON.stringify(listing),
       id: randomUUID(),
       user_id: userId,
       created_at: now.toISOString(),
@@ -64,11 +66,14 @@ export function listNotices(
       .orderBy('created_at', 'desc')
       .orderBy('id'),
     page,
-    ({ id, kind, title, body, is_read, created_at }) => ({
+    ({ id, kind, title, body, listing_name, is_read, created_at }) => ({
       id,
       kind,
       title,
       body,
+      listing: listing_name
+        ? (JSON.parse(listing_name) as ListingName)
+        : undefined,
       isRead: is_read === 1,
       createdAt: created_at,
     }),

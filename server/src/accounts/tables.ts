@@ -34,7 +34,8 @@ declare module '../db/tables' {
       tries_left: number;
       created_at: string;
     };
-    notices: NoticeContent & {
+    notices: Omit<NoticeContent, 'listing'> & {
+      listing_name: string | null;
       user_id: string;
       id: string;
       is_read: Generated<number>;

@@ -40,7 +40,13 @@ test('reaches the lister as new, with a notice, and counts as interest', async (
   ]);
   expect(
     (await server.call('GET', '/me/notices', lister)).json().items,
-  ).toMatchObject([{ kind: 'consultation', title: '화곡 투룸' }]);
+  ).toMatchObject([
+    {
+      kind: 'consultation',
+      title: '화곡 투룸',
+      listing: { title: '화곡 투룸', dealType: 'jeonse' },
+    },
+  ]);
   expect(
     await server.context.store.db
       .selectFrom('interest_events')

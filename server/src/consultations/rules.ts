@@ -78,7 +78,12 @@ export async function requestConsultation(
   await notify(
     tx,
     listing.ownerId,
-    { kind: 'consultation', title: listingTitle(listing, 'ko'), body: '' },
+    {
+      kind: 'consultation',
+      title: listingTitle(listing, 'ko'),
+      body: '',
+      listing: listingNameOf(listing),
+    },
     now,
   );
   return id;

@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+import { bumpFiguresVersion } from '../db/figures-version';
 import { signIn } from '../testing/accounts';
 import { postListing } from '../testing/listings';
 import { atPrices, useMarket } from '../testing/market';
@@ -100,5 +101,20 @@ it('is recomputed on an edit and on an import', async () => {
   expect(await revalueListings(context)).toBe(0);
 
   await call('PATCH', `/listings/${id}`, { token, body: { areaM2: 55 } });
+  expect(await stored()).toEqual([{ mid_krw: 220e6 }]);
+});
+
+it('keeps the valuation of an edit made while listings are being revalued', async () => {
+  const { context, call } = market.server();
+  const id = await post(FOR_SALE);
+  await market.load(atPrices([4, 4, 4, 4, 4], RECENT));
+  await context.store.write((tx) => bumpFiguresVersion(tx));
+  const write = async (work) => {
+    await call('PATCH', `/listings/${id}`, { token, body: { areaM2: 55 } });
+    return context.store.write(work);
+  };
+  expect(
+    await revalueListings({ ...context, store: { ...context.store, write } }),
+  ).toBe(1);
   expect(await stored()).toEqual([{ mid_krw: 220e6 }]);
 });

@@ -45,6 +45,16 @@ describe('GET /route', () => {
     ]);
   });
 
+  it('walks without a station in reach only as far as it would to one', async () => {
+    expect((await route(at(0, -10), at(0, -12))).legs).toEqual([
+      { mode: 'walk', metres: 2000, minutes: 25 },
+    ]);
+    expect(await route(at(0, -10), at(0, -12.1))).toMatchObject({
+      available: false,
+      reason: 'no_station_in_reach',
+    });
+  });
+
   it('gives the straight-line distance and the cause when there is no route', async () => {
     const unavailable = (straightLineMetres, reason) => ({
       available: false,

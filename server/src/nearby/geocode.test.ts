@@ -39,11 +39,15 @@ describe('GET /geocode', () => {
         lng: 126.84,
       },
     ],
-    ['마곡동', { kind: 'region', regionCode: '11500-마곡동' }],
+    [
+      '마곡동',
+      { kind: 'region', regionCode: '11500-마곡동', nameEn: 'Magok-dong' },
+    ],
     [
       '발산역',
       {
         kind: 'station',
+        nameEn: 'Balsan',
         regionCode: '11500-마곡동',
         approximate: false,
         lat: 37.559,

@@ -1,112 +1,23 @@
 import {
   type GeocodeResponse,
-  type GeocodeResult,
-  SCHOOL_LEVELS,
   SEARCH_RESULT_LIMIT,
 } from '@villa/domain/api/nearby';
-import type { SearchMatch } from '@villa/domain/api/regions';
 import { groupBy } from '@villa/domain/collections';
-import type { LatLng } from '@villa/domain/distance';
-import { districtsUnder, findRegion, regionLabel } from '@villa/domain/regions';
+import { findRegion } from '@villa/domain/regions';
 import type { Store } from '../db/store';
 import { searchPlaces } from '../market';
 import {
-  type MapPoint,
-  type Network,
   loadNetwork,
   neighbourhoodCentres,
   pointsIn,
   pointsNamed,
   searchKey,
 } from '../reference';
+import { atCentre, fromMatch, fromPoint } from './geocode-results';
 import { readTypedAddress } from './typed-address';
-
-type Centres = ReadonlyMap<string, LatLng>;
 
 const HALF_OF_RESULTS = SEARCH_RESULT_LIMIT / 2;
 const MAX_REGIONS_SEARCHED = 3;
-
-/** Deal records hold no positions, so a lot or building is put at the centre of its region. */
-function atCentre(
-  centres: Centres,
-  regionCode: string,
-  detail: string = '',
-  name: string = detail,
-): GeocodeResult[] {
-  const region = findRegion(regionCode);
-  if (!region) return [];
-  const { lat, lng } = centres.get(regionCode) ?? region;
-  const address = `${regionLabel(regionCode, 'ko')} ${detail}`.trim();
-  return [
-    {
-      kind: detail ? 'building' : 'region',
-      name: name || region.nameKo,
-      address,
-      regionCode,
-      lat,
-      lng,
-      approximate: true,
-    },
-  ];
-}
-
-function fromMatch(
-  match: SearchMatch,
-  centres: Centres,
-  network: Network,
-): GeocodeResult[] {
-  const { code, level, nameKo } = match.region;
-  if (match.kind === 'building')
-    return atCentre(
-      centres,
-      code,
-      match.lot,
-      match.building || `${nameKo} ${match.lot}`,
-    );
-  if (match.kind === 'region') {
-    // A home lies in a district, so a province or city offers those that it has.
-    const codes =
-      level === 'neighbourhood'
-        ? [code]
-        : districtsUnder(code).map((district) => district.code);
-    return codes.flatMap((each) => atCentre(centres, each));
-  }
-  return network.stations
-    .filter(
-      ({ name, regionCode }) =>
-        `${name}역` === match.station && regionCode === code,
-    )
-    .map(({ lat, lng }) => ({
-      kind: 'station',
-      name: match.station,
-      address: regionLabel(code, 'ko'),
-      regionCode: code,
-      lat,
-      lng,
-      approximate: false,
-    }));
-}
-
-function fromPoint({
-  category,
-  name,
-  address,
-  region_code,
-  lat,
-  lng,
-}: MapPoint): GeocodeResult {
-  return {
-    kind: SCHOOL_LEVELS.some((level) => level === category)
-      ? 'school'
-      : 'place',
-    name,
-    address: address || regionLabel(region_code, 'ko'),
-    regionCode: region_code,
-    lat,
-    lng,
-    approximate: false,
-  };
-}
 
 /** Finds regions, stations, schools, places and the buildings in the deal records. Call it outside any transaction. */
 export async function geocode(

@@ -56,6 +56,7 @@ function sampleTables(): Record<string, Row[]> {
       [
         '운영노선',
         '역명(한글)',
+        '역명(영어)',
         '역 위치(경도)',
         '역 위치(위도)',
         '역 주소(지번주소)',
@@ -63,6 +64,7 @@ function sampleTables(): Record<string, Row[]> {
       ...STOPS.map(({ line, station }) => [
         line.name,
         station.name,
+        station.nameEn ?? '',
         station.lng,
         station.lat,
         regionLabel(station.regionCode, 'ko'),

@@ -48,6 +48,7 @@ export async function createAccountsTables(
     .addColumn('kind', 'text', required)
     .addColumn('title', 'text', required)
     .addColumn('body', 'text', required)
+    .addColumn('listing_name', 'text')
     .addColumn('is_read', 'integer', withDefault(0))
     .addColumn('created_at', 'text', required)
     .addPrimaryKeyConstraint('notices_key', ['user_id', 'id'])

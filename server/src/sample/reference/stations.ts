@@ -2,6 +2,8 @@ import type { LatLng } from '@villa/domain/distance';
 
 export interface SampleStation extends LatLng {
   name: string;
+  /** Only where romanising the name would not give what the signs say. */
+  nameEn?: string;
   regionCode: string;
 }
 
@@ -54,11 +56,47 @@ const TABLE = `
 문현 26290-문현동 35.139 129.067; 국제금융센터·부산은행 26290-문현동 35.146 129.067; 전포 26230-전포동 35.153 129.065
 `;
 
+const SIGNPOSTED: Record<string, string> = {
+  시청: 'City Hall',
+  을지로입구: 'Euljiro 1-ga',
+  을지로3가: 'Euljiro 3-ga',
+  을지로4가: 'Euljiro 4-ga',
+  종로3가: 'Jongno 3-ga',
+  동대문역사문화공원: 'Dongdaemun History & Culture Park',
+  한양대: 'Hanyang Univ.',
+  건대입구: 'Konkuk Univ.',
+  종합운동장: 'Sports Complex',
+  교대: 'Seoul Nat’l Univ. of Education',
+  서울대입구: 'Seoul Nat’l Univ.',
+  구로디지털단지: 'Guro Digital Complex',
+  영등포구청: 'Yeongdeungpo-gu Office',
+  홍대입구: 'Hongik Univ.',
+  이대: 'Ewha Womans Univ.',
+  김포공항: 'Gimpo Int’l Airport',
+  영등포시장: 'Yeongdeungpo Market',
+  경인교대입구: 'Gyeongin Nat’l Univ. of Education',
+  부평구청: 'Bupyeong-gu Office',
+  부평시장: 'Bupyeong Market',
+  인천시청: 'Incheon City Hall',
+  예술회관: 'Arts Center',
+  인천터미널: 'Incheon Bus Terminal',
+  벡스코: 'BEXCO',
+  센텀시티: 'Centum City',
+  '경성대·부경대': 'Kyungsung Univ. · Pukyong Nat’l Univ.',
+  '국제금융센터·부산은행': 'BIFC · Busan Bank',
+};
+
 export const SAMPLE_STATIONS: readonly SampleStation[] = TABLE.trim()
   .split(/; |\n/)
   .map((entry) => {
     const [name = '', regionCode = '', lat, lng] = entry.split(' ');
-    return { name, regionCode, lat: Number(lat), lng: Number(lng) };
+    return {
+      name,
+      nameEn: SIGNPOSTED[name],
+      regionCode,
+      lat: Number(lat),
+      lng: Number(lng),
+    };
   });
 
 /** Line 2 is whole but for its branches. The others are stretches. */

@@ -1,0 +1,67 @@
+import type { Listing, ValuationResponse } from '@villa/domain/api/listings';
+import { koreanMonth, yearOf } from '@villa/domain/months';
+import { neighbourhoodNameOf } from '@villa/domain/regions';
+import { figuresVersion } from '../db/figures-version';
+import type { Reader } from '../db/store';
+import { createValuer } from '../market';
+import { findListings } from './find';
+import type { ValuationRow } from './tables';
+
+export function basisOf({ dealType }: Listing): ValuationResponse['basis'] {
+  return dealType === 'jeonse' ? 'jeonse' : 'sale';
+}
+
+/** A stored valuation holds for one set of deals and one month, since its window and ages count from today. */
+export async function currentVersion(db: Reader, now: Date): Promise<string> {
+  return `${await figuresVersion(db)} ${koreanMonth(now)}`;
+}
+
+export async function appraiseAll(
+  db: Reader,
+  listings: readonly Listing[],
+  now: Date,
+): Promise<ValuationRow[]> {
+  const valuer = createValuer(db, now);
+  const version = await currentVersion(db, now);
+  const rows: ValuationRow[] = [];
+  for (const listing of listings) {
+    const { window, ...appraisal } = await valuer.value({
+      regionCode: listing.regionCode,
+      dealType: basisOf(listing),
+      areaM2: listing.areaM2,
+      builtYear: listing.isNewBuild
+        ? yearOf(koreanMonth(now))
+        : listing.builtYear,
+    });
+    // A whole district is too wide to compare within.
+    const { band, comparableCount } = neighbourhoodNameOf(listing.regionCode)
+      ? appraisal
+      : { band: null, comparableCount: 0 };
+    rows.push({
+      listing_id: listing.id,
+      low_krw: band && band.lowKRW,
+      mid_krw: band && band.midKRW,
+      high_krw: band && band.highKRW,
+      comparable_count: comparableCount,
+      from_month: window.from,
+      to_month: window.to,
+      figures_version: version,
+      computed_at: now.toISOString(),
+    });
+  }
+  return rows;
+}
+
+export async function appraisePublished(
+  db: Reader,
+  ids: readonly string[],
+  now: Date,
+): Promise<ValuationRow[]> {
+  const byId = await findListings(db, ids);
+  const published = ids
+    .map((id) => byId.get(id))
+    .filter(
+      (listing): listing is Listing => !!listing && listing.status !== 'draft',
+    );
+  return appraiseAll(db, published, now);
+}
