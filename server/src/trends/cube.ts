@@ -55,5 +55,7 @@ export class Cube {
 }
 
 export function totalOf(counts: Counts): number {
-  return counts.reduce((sum, count) => sum + count, 0);
+  let total = 0;
+  for (let slot = 0; slot < counts.length; slot++) total += counts[slot] ?? 0;
+  return total;
 }
