@@ -2,7 +2,7 @@ import { type Month, yearOf } from '@villa/domain/months';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { typography } from '@/constants/theme';
+import { space, typography } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { makeStyles } from '@/hooks/useTheme';
 import {
@@ -43,6 +43,8 @@ export function ChartAxes({
   const styles = useStyles();
   const format = useFormat();
   const showsYears = monthStep(plot) >= 12;
+  // The last label may reach into the card's padding, but not past it.
+  const lastLabelX = plot.left + plot.width - space.md;
   const label = {
     variant: 'caption',
     color: 'secondary',
@@ -81,7 +83,9 @@ export function ChartAxes({
             styles.month,
             {
               top: plot.top + plot.height + 4,
-              left: slotX(plot, index) - MONTH_LABEL_WIDTH / 2,
+              left:
+                Math.min(slotX(plot, index), lastLabelX) -
+                MONTH_LABEL_WIDTH / 2,
             },
           ]}
         >

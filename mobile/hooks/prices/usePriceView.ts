@@ -1,4 +1,4 @@
-import { type NavigationProp, useIsFocused } from '@react-navigation/native';
+import type { NavigationProp } from '@react-navigation/native';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { lastPriceView } from '@/stores/last-price-view';
@@ -30,7 +30,7 @@ export function usePriceView(): PriceViewState {
   const params = useLocalSearchParams();
   const navigation =
     useNavigation<NavigationProp<Record<string, LinkParams>>>();
-  const isFocused = useIsFocused();
+
   const unit = usePreferences((preferences) => preferences.unit);
   const [chosen, setChosen] = useState(
     () => viewOfLink(params) ?? lastPriceView.getState().view,
@@ -50,13 +50,13 @@ export function usePriceView(): PriceViewState {
     if (!chosen) return;
     lastPriceView.setState({ view: chosen });
     const link = linkOfView(chosen, unit);
-    if (!isFocused || linkKey(link) === address) return;
+    if (linkKey(link) === address) return;
     const timer = setTimeout(() => {
       settledAddress.current = linkKey(link);
       navigation.setParams(link);
     }, ADDRESS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [chosen, unit, address, isFocused, navigation]);
+  }, [chosen, unit, address, navigation]);
 
   const change = useCallback<ChangeView>(
     (next) => setChosen((view) => ({ ...(view ?? FIRST_VIEW), ...next })),

@@ -10,7 +10,7 @@ import { typography } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { PLOTS_HEIGHT, type PriceChartModel } from '@/utils/prices/chart-model';
 import { isThin } from '@/utils/prices/figures';
-import { spokenPoint } from './describe-point';
+import { describeMonth } from './describe-point';
 import { ComparedFigures, READOUT_HEIGHT, Readout } from './Readout';
 
 interface MonthReaderProps {
@@ -39,6 +39,7 @@ export function MonthReader({
   if (!point) return null;
 
   const index = series.indexOf(point);
+  const words = describeMonth(point, t, format);
   const openDeals = (): void => onOpenDeals(point.month);
   const dots = lines.map(({ heights, points, color }) => ({
     y: heights[index] ?? null,
@@ -48,7 +49,7 @@ export function MonthReader({
   return (
     <>
       <SteadyBox height={READOUT_HEIGHT}>
-        <Readout point={point} onOpenDeals={openDeals} />
+        <Readout words={words} onOpenDeals={openDeals} />
       </SteadyBox>
       <View testID="price-chart" style={styles.chart}>
         {children}
@@ -59,7 +60,7 @@ export function MonthReader({
           onChange={(next) => setMonth(series[next]?.month)}
           onActivate={openDeals}
           label={t('prices.chart.title')}
-          valueText={spokenPoint(point, t, format)}
+          valueText={words.spoken}
         />
       </View>
       {lines.length > 1 && (

@@ -1,6 +1,4 @@
-import type { PricePoint } from '@villa/domain/api/prices';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LegendMark } from '@/components/charts/ChartLegend';
 import { Icon } from '@/components/ui/Icon';
@@ -11,11 +9,11 @@ import { radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { makeStyles } from '@/hooks/useTheme';
 import type { PriceLine } from '@/utils/prices/chart-model';
-import { medianText, middleHalfText } from '@/utils/prices/figures';
-import { caveatsOf } from './describe-point';
+import { medianText } from '@/utils/prices/figures';
+import type { MonthWords } from './describe-point';
 
 interface ReadoutProps {
-  point: PricePoint;
+  words: MonthWords;
   onOpenDeals: () => void;
 }
 
@@ -32,30 +30,25 @@ const useStyles = makeStyles(({ colors }) => ({
   words: { flex: 1 },
 }));
 
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 const CHEVRON = <Icon name="chevron-forward" size={14} />;
 
 /** The month under the cursor, and the way to its deals. Its height never changes during a drag. */
-export function Readout({ point, onOpenDeals }: ReadoutProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+export function Readout({ words, onOpenDeals }: ReadoutProps): ReactElement {
   const styles = useStyles();
-  const caveats = caveatsOf(point, t);
-  const spread = `${t('prices.chart.middleHalf')} ${middleHalfText(point, format)}`;
-  const details = caveats.length > 0 ? caveats : [spread];
   return (
     <Touchable testID="readout" onPress={onOpenDeals} style={styles.readout}>
       <Row gap="xs">
-        <Text variant="small" bold numberOfLines={1} style={styles.words}>
-          {format.month(point.month)}
-          {point.medianPerM2 !== null && ` · ${medianText(point, format)}`}
+        <Text {...ONE_LINE} variant="small" bold style={styles.words}>
+          {words.title}
         </Text>
-        <Text variant="caption" bold color="brandText">
-          {point.loaded && t('prices.deals', { count: point.sampleCount })}
+        <Text {...ONE_LINE} variant="caption" bold color="brandText">
+          {words.deals}
         </Text>
         {CHEVRON}
       </Row>
-      <Text variant="caption" color="secondary" numberOfLines={1}>
-        {details.join(' · ')}
+      <Text {...ONE_LINE} variant="caption" color="secondary">
+        {words.detail}
       </Text>
     </Touchable>
   );
