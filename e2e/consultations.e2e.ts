@@ -122,6 +122,21 @@ describeApp('consultations', (app) => {
     ]);
   });
 
+  test('401 and then another account sends nothing until asked, and keeps what was typed', async () => {
+    const page = await openFilledForm();
+    const other = await signIn(app.server);
+    await app.server.call('POST', '/auth/signout', seeker);
+    await press(page, 'Send request');
+    await signInOnScreen(page, app.server, other.user.email);
+    await expectText(page, 'You signed in to another account');
+    await expectFormKept(page);
+    expect(await received()).toEqual([]);
+
+    await press(page, 'Send request');
+    await expectText(page, 'Request sent');
+    expect(await received()).toMatchObject([{ requesterId: other.user.id }]);
+  });
+
   test('429 on the sixth request of the day is explained, with nothing typed lost', async () => {
     const page = await openFilledForm();
     for (let sent = 0; sent < 5; sent++)
@@ -153,6 +168,15 @@ describeApp('consultations', (app) => {
     await press(page, 'Send request');
     await expectText(page, 'Request sent');
     expect(await received()).toHaveLength(1);
+  });
+
+  test('the notice names an untitled listing in the reader’s language', async () => {
+    const { id } = await postListing(app.server, lister.token, { title: null });
+    await consult(app.server, seeker, id);
+    await expectText(
+      await app.open('/notices', signedIn(lister)),
+      'Hwagok-dong 2-room jeonse',
+    );
   });
 
   test('an empty list says what to do next', async () => {

@@ -89,7 +89,7 @@ describeApp('Listing detail', (app) => {
     );
     await button(page, 'Set workplace').click();
     await page.getByLabel('Workplace address').fill('여의도역');
-    await button(page, /여의도역/)
+    await button(page, /Yeouido Station/)
       .first()
       .click();
     await expectAccessible(page);
@@ -97,6 +97,7 @@ describeApp('Listing detail', (app) => {
     await expect
       .poll(textOf(page, 'commute'))
       .toMatch(/\d+ min.*Hwagok → Yeouido.*08:30/s);
+    expect(await textOf(page, 'commute')()).not.toContain('Walk 0 m');
 
     await page.goto(`/app/listing/${homes.busan.id}`);
     await expect

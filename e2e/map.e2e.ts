@@ -98,7 +98,12 @@ describeApp('The map', (app) => {
     );
     await page.context().setGeolocation({ latitude: 35.16, longitude: 129.16 });
     await setApiReachable(page, false);
+    // Moving to the saved area asks for it again, and that must fail before the signal returns.
+    const askedAgain = page.waitForEvent('requestfailed', (request) =>
+      /listings.*bbox=126\.8/.test(request.url()),
+    );
     await page.reload();
+    await askedAgain;
     await expectText(page, /You are offline. Showing what was saved on \d/);
     await button(page, 'Sale ₩310M').click({ trial: true });
 
@@ -112,6 +117,17 @@ describeApp('The map', (app) => {
     const page = await app.open('/', HWAGOK);
     await expectText(page, 'Too many requests');
     await expectNoText(page, 'No listings here');
+  });
+
+  it('keeps a station’s name clear of the listings at its door', async () => {
+    const { token } = await signIn(app.server);
+    const position = fromHwagok(9000, 0);
+    await postListing(app.server, token, position);
+    await postListing(app.server, token, position);
+    const page = await app.open('/', { position });
+    await button(page, '2 listings').waitFor();
+    await page.getByText('Yeouido', { exact: true }).click();
+    await expectText(page, 'Within 1 km of Yeouido Station');
   });
 
   it('lists the homes of one building, which no zoom would part', async () => {

@@ -195,4 +195,19 @@ describeApp('Posting a listing', (app) => {
       'Only its owner can edit this listing',
     );
   });
+
+  it('takes photos two to a row on a narrow phone whose browser has no randomUUID, as over plain HTTP', async () => {
+    const { page } = await openAsLister('/me', { width: 320 });
+    await page.addInitScript('delete Crypto.prototype.randomUUID');
+    await page.goto('/app/post');
+    await openStep(page, 'Photos');
+    await chooseFiles(page, [await testPhoto(), await testPhoto()]);
+    await expectText(page, 'Make cover');
+    const [first, second] = await Promise.all(
+      (await page.getByTestId('photo-tile').all()).map((tile) =>
+        tile.boundingBox(),
+      ),
+    );
+    expect(second.y).toBe(first.y);
+  });
 });

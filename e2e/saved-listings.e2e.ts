@@ -16,9 +16,6 @@ describeApp('Compare, favourites and suggestions', (app) => {
   let homes;
   beforeAll(async () => void (homes = await addHomes(app.server)));
 
-  const completeSignIn = (page) =>
-    signInOnScreen(page, app.server, `${crypto.randomUUID()}@example.com`);
-
   it('compares three listings, added from the map and their pages, and refuses a fourth', async () => {
     const page = await app.open('/compare', { position: fromHwagok(0, -300) });
     await expectText(page, 'Nothing to compare yet');
@@ -51,7 +48,7 @@ describeApp('Compare, favourites and suggestions', (app) => {
     const page = await app.open(`/listing/${homes.sale.id}`);
     await button(page, 'Save to favourites').click();
     const saved = favouriteSaved(page);
-    await completeSignIn(page);
+    await signInOnScreen(page, app.server, 'new-seeker@example.com');
     await saved;
     await button(page, 'Remove from favourites').waitFor();
     await page.goto('/app/favourites');
@@ -67,7 +64,7 @@ describeApp('Compare, favourites and suggestions', (app) => {
     await app.server.call('POST', '/auth/signout', { token: session.token });
     await button(page, 'Save to favourites').click();
     const saved = favouriteSaved(page);
-    await completeSignIn(page);
+    await signInOnScreen(page, app.server, session.user.email);
     await saved;
     await button(page, 'Remove from favourites').waitFor();
   });
@@ -89,6 +86,17 @@ describeApp('Compare, favourites and suggestions', (app) => {
     await expectText(page, /You are offline. Showing what was saved/);
     await button(page, 'Remove from favourites').click();
     await expectText(page, 'Favourites did not change');
+  });
+
+  it('shows a favourite that the copy on the phone lacks', async () => {
+    const session = await signIn(app.server);
+    const page = await app.open('/favourites', signedIn(session));
+    await page.waitForFunction(() =>
+      localStorage.getItem('villa.queries')?.includes('favourites'),
+    );
+    await app.server.call('PUT', `/me/favourites/${homes.sale.id}`, session);
+    await page.reload();
+    await expectCards(page, ['sale']);
   });
 
   it('suggests the nearest presale listings first', async () => {

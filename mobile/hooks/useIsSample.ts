@@ -1,6 +1,7 @@
 import { useQuery, type QueryFunctionContext } from '@tanstack/react-query';
 import type { Health } from '@villa/domain/api/health';
 import { getJson } from '@/lib/api';
+import { useCompare } from '@/stores/compare';
 import { endSession } from '@/stores/session';
 
 async function fetchHealth({
@@ -12,6 +13,7 @@ async function fetchHealth({
   // The demo and the real store can share an address, and what one saved must not show under the other.
   if (known && known.sample !== health.sample) {
     await endSession();
+    useCompare.setState({ ids: [] });
     void client.resetQueries({
       predicate: (query) => query.queryKey[0] !== queryKey[0],
     });

@@ -18,6 +18,7 @@ interface PagedRequest {
   path: string;
   params?: object;
   enabled?: boolean;
+  staleTime?: number;
   background?: boolean;
   meta?: QueryMeta;
 }

@@ -5,7 +5,7 @@ import axios, {
 } from 'axios';
 import { endSession, useSession } from '@/stores/session';
 import { API_URL } from './api-url';
-import { toFailure } from './failure';
+import { ApiFailure, OTHER_ACCOUNT, toFailure } from './failure';
 import { isAwaitingSignIn, promptSignIn } from './sign-in-prompt';
 
 declare module 'axios' {
@@ -43,7 +43,8 @@ async function signInAndResend(error: unknown): Promise<AxiosResponse> {
   const sender = useSession.getState().user;
   if (!request.background && (await promptSignIn())) {
     // What one account asked for, its own deletion say, must never be done to another.
-    if (sender && sender.id !== useSession.getState().user?.id) throw failure;
+    if (sender && sender.id !== useSession.getState().user?.id)
+      throw new ApiFailure('unauthorized', { code: OTHER_ACCOUNT });
     return api.request({ ...request, background: true });
   }
   if (request.headers.Authorization === bearer() && !isAwaitingSignIn())

@@ -18,6 +18,9 @@ type KnownStatus = keyof typeof KIND_BY_STATUS;
 export type FailureKind =
   (typeof KIND_BY_STATUS)[KnownStatus] | 'offline' | 'timeout' | 'server';
 
+/** The code of a request that was not sent again, because another account signed in. */
+export const OTHER_ACCOUNT = 'other_account';
+
 /** What every request rejects with. `code` and `fields` come from the server's answer. */
 export class ApiFailure extends Error {
   readonly kind: FailureKind;

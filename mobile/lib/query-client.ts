@@ -1,4 +1,5 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
+import { DAY_MS, MINUTE_MS } from '@villa/domain/durations';
 import { useSession } from '@/stores/session';
 import type { ApiFailure } from './failure';
 
@@ -16,8 +17,6 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const MINUTE_MS = 60_000;
-
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Offline, a request fails at once and the screen says so, where the default would wait silently.
@@ -26,7 +25,7 @@ export const queryClient = new QueryClient({
       refetchOnReconnect: true,
       retry: false,
       staleTime: MINUTE_MS,
-      gcTime: 24 * 60 * MINUTE_MS,
+      gcTime: DAY_MS,
     },
     mutations: { networkMode: 'always' },
   },

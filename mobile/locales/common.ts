@@ -53,6 +53,8 @@ export const en = {
     hint: 'The link may be old or mistyped.',
     action: 'Go to the map',
   },
+  otherAccount:
+    'You signed in to another account, so nothing was sent. Try again to send it from this one.',
   failure: {
     offline: {
       title: 'You are offline',
@@ -150,6 +152,8 @@ export const ko: Translation<typeof en> = {
     hint: '오래되었거나 잘못된 링크일 수 있습니다.',
     action: '지도로 가기',
   },
+  otherAccount:
+    '다른 계정으로 로그인해 전송하지 않았습니다. 이 계정으로 보내려면 다시 시도해 주세요.',
   failure: {
     offline: {
       title: '오프라인 상태입니다',

@@ -92,7 +92,6 @@ export const en = {
     failed: 'Favourites did not change',
     empty: 'No favourites yet',
     emptyHint: 'Tap the heart on a listing to keep it here.',
-    signInHint: 'Sign in to see the listings you saved.',
   },
   compare: {
     add: 'Add to compare',
@@ -105,6 +104,7 @@ export const en = {
     unitPrice: 'Price per {{unit}}',
     valuation: 'Valuation',
     station: 'Nearest station',
+    walk: '{{minutes}} min walk',
     noStation: 'None known within 1 km',
   },
   suggestions: {
@@ -177,7 +177,7 @@ export const ko: Translation<typeof en> = {
     facts: '매물 정보',
     consult: '상담 신청',
     edit: '매물 수정',
-    report: '허위 매물 신고',
+    report: '허위매물 신고',
     regionPrices: '{{region}} 시세 보기',
     hidden: '숨김 처리된 매물입니다. 등록자와 운영자만 볼 수 있습니다.',
     closed: '거래가 종료된 매물입니다.',
@@ -206,7 +206,6 @@ export const ko: Translation<typeof en> = {
     failed: '찜을 변경하지 못했습니다',
     empty: '찜한 매물이 없습니다',
     emptyHint: '매물의 하트를 누르면 여기에 모입니다.',
-    signInHint: '로그인하면 찜한 매물을 볼 수 있습니다.',
   },
   compare: {
     add: '비교함에 담기',
@@ -218,6 +217,7 @@ export const ko: Translation<typeof en> = {
     unitPrice: '{{unit}}당 가격',
     valuation: '추정가',
     station: '가까운 역',
+    walk: '도보 {{minutes}}분',
     noStation: '1km 안에 확인된 역 없음',
   },
   suggestions: {

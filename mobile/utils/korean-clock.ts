@@ -1,6 +1,6 @@
+import { DAY_MS } from '@villa/domain/durations';
 import { koreanClock, koreanDay } from '@villa/domain/months';
 
-const HOUR_MS = 60 * 60 * 1000;
 const CLOCK_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
 
 /** The instant at which Korean clocks show `YYYY-MM-DDTHH:mm`, as ISO text. */
@@ -18,7 +18,7 @@ export function isInstant(text: string): boolean {
 
 export function tomorrowMorning(now: Date): string {
   return fromKoreanClock(
-    `${koreanDay(new Date(now.getTime() + 24 * HOUR_MS))}T10:00`,
+    `${koreanDay(new Date(now.getTime() + DAY_MS))}T10:00`,
   );
 }
 

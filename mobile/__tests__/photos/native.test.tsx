@@ -18,7 +18,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-crypto', () => ({
-  randomUUID: () => require('crypto').randomUUID(),
+  getRandomBytes: (count) => require('crypto').randomBytes(count),
 }));
 jest.mock('expo-file-system', () => {
   const files = new Set();

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SubmitBar } from '@/components/forms/SubmitBar';
 import { PositionPicker } from '@/components/map/PositionPicker';
 import { AddressSearch } from '@/components/nearby/AddressSearch';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FormError } from '@/components/ui/FormError';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -30,15 +30,12 @@ export default function CommuteScreen(): ReactElement {
     );
 
   const footer = (
-    <>
-      <FormError error={saving.error} />
-      <Button
-        label={t('nearby.commute.save')}
-        disabled={!picked}
-        loading={saving.isPending}
-        onPress={() => save(picked)}
-      />
-    </>
+    <SubmitBar
+      label={t('nearby.commute.save')}
+      request={saving}
+      disabled={!picked}
+      onPress={() => save(picked)}
+    />
   );
 
   return (

@@ -1,27 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountGate } from '@/components/account/AccountGate';
 import { ListingList } from '@/components/listings/ListingList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PageTitle } from '@/components/ui/PageTitle';
 import { useFavourites } from '@/hooks/listings/useFavourites';
-import { useRequireSignIn } from '@/hooks/useRequireSignIn';
-import { useUser } from '@/stores/session';
 
 export default function FavouritesScreen(): ReactElement {
   const { t } = useTranslation();
-  const user = useUser();
-  const query = useFavourites();
-  const requireSignIn = useRequireSignIn();
+  // The copy kept on the phone may be behind the server’s.
+  const query = useFavourites({ staleTime: 0 });
   const browse = {
     label: t('listings.browse'),
     onPress: () => router.dismissTo('/search'),
   };
 
   return (
-    <>
-      <PageTitle title={t('listings.favourites.title')} />
-      {user ? (
+    <AccountGate title={t('listings.favourites.title')}>
+      {() => (
         <ListingList
           query={query}
           empty={
@@ -33,13 +29,7 @@ export default function FavouritesScreen(): ReactElement {
             />
           }
         />
-      ) : (
-        <EmptyState
-          icon="heart-outline"
-          title={t('listings.favourites.signInHint')}
-          action={{ label: t('common.signIn'), onPress: () => requireSignIn() }}
-        />
       )}
-    </>
+    </AccountGate>
   );
 }

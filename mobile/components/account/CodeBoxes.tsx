@@ -3,7 +3,8 @@ import { digitsOfCode } from '@villa/domain/contacts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Column, Row } from '@/components/ui/Layout';
+import { Labelled } from '@/components/ui/Labelled';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { radius, typography } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
@@ -45,7 +46,7 @@ export function CodeBoxes({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Column gap="xs">
+    <Labelled error={error}>
       <View>
         <Row aria-hidden>
           {Array.from({ length: CODE_LENGTH }, (_, place) => (
@@ -72,11 +73,6 @@ export function CodeBoxes({
           style={styles.input}
         />
       </View>
-      {error !== undefined && (
-        <Text variant="small" role="alert" color="danger">
-          {error}
-        </Text>
-      )}
-    </Column>
+    </Labelled>
   );
 }

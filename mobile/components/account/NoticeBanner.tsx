@@ -8,7 +8,9 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { usePushedNotice } from '@/hooks/account/useNotices';
+import { useFormat } from '@/hooks/useFormat';
 import { makeStyles } from '@/hooks/useTheme';
+import { noticeTitle } from '@/utils/notice-title';
 
 const useStyles = makeStyles(({ colors }) => ({
   banner: {
@@ -20,6 +22,7 @@ const useStyles = makeStyles(({ colors }) => ({
 
 export function NoticeBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const { language } = useFormat();
   const styles = useStyles();
   const [notice, dismiss] = usePushedNotice();
   if (!notice) return null;
@@ -40,7 +43,7 @@ export function NoticeBanner(): ReactElement | null {
           {t(`account.notices.kind.${notice.kind}`)}
         </Text>
         <Text variant="small" numberOfLines={1}>
-          {notice.title}
+          {noticeTitle(notice, language)}
         </Text>
       </Column>
       <Button

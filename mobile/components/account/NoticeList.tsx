@@ -10,13 +10,14 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useNotices } from '@/hooks/account/useNotices';
 import { useFormat } from '@/hooks/useFormat';
+import { noticeTitle } from '@/utils/notice-title';
 
 function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Card
-      title={notice.title}
+      title={noticeTitle(notice, format.language)}
       subtitle={`${t(`account.notices.kind.${notice.kind}`)} · ${format.date(notice.createdAt)}`}
       right={
         !notice.isRead && (

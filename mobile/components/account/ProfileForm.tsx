@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { Labelled } from '@/components/forms/Labelled';
+import { Labelled } from '@/components/ui/Labelled';
 import { Segmented } from '@/components/ui/Segmented';
 import { ProfileEditor } from './ProfileEditor';
 

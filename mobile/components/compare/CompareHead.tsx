@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ListingPhoto } from '@/components/listings/ListingPhoto';
+import { CoverPhoto } from '@/components/listings/CoverPhoto';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Tag } from '@/components/ui/Tag';
@@ -48,13 +48,7 @@ export function CompareHead({ id, listing, error }: Compared): ReactElement {
           style={styles.link}
           onPress={() => router.push(`/listing/${id}`)}
         >
-          <ListingPhoto
-            thumbnail
-            path={listing.photoPaths[0]}
-            private={listing.status === 'hidden'}
-            label=""
-            style={styles.photo}
-          />
+          <CoverPhoto listing={listing} style={styles.photo} />
           <Text variant="small" numberOfLines={3}>
             {words.title(listing)}
           </Text>

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useValuation } from '@/hooks/listings/useListing';
 import { useListingWords } from '@/hooks/listings/useListingWords';
+import { useSubwayNames } from '@/hooks/nearby/useSubwayNames';
 import { useFormat } from '@/hooks/useFormat';
 import { makeStyles } from '@/hooks/useTheme';
 import { CompareHead, type Compared } from './CompareHead';
@@ -68,6 +69,7 @@ export function CompareTable({
   const { t } = useTranslation();
   const format = useFormat();
   const words = useListingWords();
+  const names = useSubwayNames();
   const styles = useStyles();
 
   const facts: [string, (listing: ListingView) => ReactNode][] = [
@@ -103,15 +105,17 @@ export function CompareTable({
     [t('listings.compare.valuation'), ({ id }) => <ValuationCell id={id} />],
     [
       t('listings.compare.station'),
-      ({ nearestStation }) => (
-        <Value
-          text={
-            nearestStation
-              ? words.station(nearestStation)
-              : t('listings.compare.noStation')
-          }
-        />
-      ),
+      ({ nearestStation: station }) =>
+        station ? (
+          <Value
+            text={names.full(station)}
+            note={t('listings.compare.walk', {
+              minutes: station.walkingMinutes,
+            })}
+          />
+        ) : (
+          <Value text={t('listings.compare.noStation')} />
+        ),
     ],
   ];
   const cells = (draw: (column: Compared) => ReactNode): ReactElement => (

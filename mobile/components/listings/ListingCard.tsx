@@ -10,8 +10,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
 import { useListingWords } from '@/hooks/listings/useListingWords';
 import { useFormat } from '@/hooks/useFormat';
+import { CoverPhoto } from './CoverPhoto';
 import { FavouriteButton } from './FavouriteButton';
-import { ListingPhoto } from './ListingPhoto';
 import { ListingTags } from './ListingTags';
 
 interface ListingCardProps {
@@ -58,18 +58,12 @@ export function ListingCard({
         style={styles.link}
         onPress={() => router.push(`/listing/${listing.id}`)}
       >
-        <ListingPhoto
-          thumbnail
-          path={listing.photoPaths[0]}
-          private={listing.status === 'hidden'}
-          label=""
-          style={styles.photo}
-        />
+        <CoverPhoto listing={listing} style={styles.photo} />
         <Column fill gap="none">
-          <Text variant="heading" style={styles.beforeHeart}>
+          <Text variant="heading" style={view && styles.beforeHeart}>
             {words.price(listing)}
           </Text>
-          <Text variant="small" numberOfLines={1}>
+          <Text variant="small" numberOfLines={2}>
             {words.title(listing)}
           </Text>
           {notes.map((note, index) =>
@@ -78,7 +72,7 @@ export function ListingCard({
                 key={index}
                 variant="caption"
                 color="secondary"
-                numberOfLines={1}
+                numberOfLines={2}
               >
                 {note}
               </Text>

@@ -3,10 +3,10 @@ import { PRICES_OF } from '@villa/domain/listings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useListingWords } from '@/hooks/listings/useListingWords';
 import { useFormat } from '@/hooks/useFormat';
+import { Fact } from './Fact';
 
 export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
@@ -33,18 +33,11 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
       {facts.map(
         ([field, value]) =>
           value !== null && (
-            <Row key={field} spread>
-              <Text variant="small" color="secondary">
-                {t(`listings.field.${field}`)}
-              </Text>
-              <Text
-                variant="small"
-                bold
-                style={{ flexShrink: 1, textAlign: 'right' }}
-              >
-                {value}
-              </Text>
-            </Row>
+            <Fact
+              key={field}
+              label={t(`listings.field.${field}`)}
+              value={value}
+            />
           ),
       )}
       {listing.description !== '' && (

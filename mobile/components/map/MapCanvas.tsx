@@ -104,7 +104,13 @@ export function MapCanvas({
     >
       {markers.map((marker) => (
         <NativeMarker
-          key={[marker.key, marker.text, marker.selected, dark].join()}
+          key={[
+            marker.key,
+            marker.text,
+            marker.lift,
+            marker.selected,
+            dark,
+          ].join()}
           marker={marker}
         />
       ))}

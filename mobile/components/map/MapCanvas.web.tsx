@@ -36,7 +36,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
           color: colors.mapGrid,
         }}
       />
-      {view && <RegionNames {...view} />}
+      {view && <RegionNames {...view} markers={props.markers} />}
       {view &&
         props.markers.map((marker) => (
           <LeafletMarker

@@ -1,10 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { SheetHeader } from '@/components/ui/SheetHeader';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
 
@@ -31,8 +28,6 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
     borderRadius: 2,
     backgroundColor: colors.inputBorder,
   },
-  header: { paddingLeft: space.lg, paddingRight: space.xs },
-  title: { flex: 1 },
 }));
 
 function Grip(): ReactElement {
@@ -46,7 +41,6 @@ export function MapSheet({
   children,
   scrolls,
 }: MapSheetProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <BottomSheet
@@ -62,23 +56,7 @@ export function MapSheet({
       onClose={onClose}
     >
       <BottomSheetView>
-        <Row style={styles.header}>
-          <Text
-            bold
-            role="heading"
-            aria-level={2}
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          <IconButton
-            icon="close"
-            variant="plain"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </Row>
+        <SheetHeader compact title={title} onClose={onClose} />
         {children}
       </BottomSheetView>
     </BottomSheet>

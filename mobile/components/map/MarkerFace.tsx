@@ -32,6 +32,7 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.card },
   station: {
+    maxWidth: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
@@ -42,6 +43,8 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  words: { flexShrink: 1 },
+  stem: { position: 'absolute', width: 1, backgroundColor: colors.secondary },
   lineDot: { width: 8, height: 8, borderRadius: 4 },
   position: {
     width: 20,
@@ -58,12 +61,13 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
 /** How a marker looks, on either map. */
 export function MarkerFace({ marker }: { marker: MapMarker }): ReactElement {
   const styles = useStyles();
-  const { kind, text, colours, selected } = marker;
+  const { kind, text, colours, selected, lift = 0 } = marker;
   const words = (ink: 'onBrand' | 'brandText' | 'text'): ReactElement => (
     <Text
       variant="caption"
       bold
       numberOfLines={1}
+      style={styles.words}
       color={selected ? 'onAccent' : ink}
     >
       {text}
@@ -71,6 +75,16 @@ export function MarkerFace({ marker }: { marker: MapMarker }): ReactElement {
   );
   return (
     <View style={[styles.target, kind === 'spot' && styles.spot]}>
+      {lift !== 0 && (
+        <View
+          style={[
+            styles.stem,
+            lift > 0
+              ? { bottom: '50%', height: lift }
+              : { top: '50%', height: -lift },
+          ]}
+        />
+      )}
       {kind === 'position' && <View style={styles.position} />}
       {kind === 'spot' && <Icon name="location" size={40} color="accent" />}
       {kind === 'pin' && (
@@ -84,7 +98,13 @@ export function MarkerFace({ marker }: { marker: MapMarker }): ReactElement {
         </View>
       )}
       {kind === 'station' && (
-        <View style={[styles.station, selected && styles.selected]}>
+        <View
+          style={[
+            styles.station,
+            selected && styles.selected,
+            lift > 0 ? { marginBottom: 2 * lift } : { marginTop: -2 * lift },
+          ]}
+        >
           {colours?.map((backgroundColor, index) => (
             <View key={index} style={[styles.lineDot, { backgroundColor }]} />
           ))}

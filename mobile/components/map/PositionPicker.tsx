@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { radius } from '@/constants/theme';
 import { fetchStationLayer, useStationMarkers } from '@/hooks/map/stations';
 import { makeStyles } from '@/hooks/useTheme';
+import { clearStationLabels } from '@/utils/station-labels';
 import { MapCanvas } from './MapCanvas';
 
 interface PositionPickerProps {
@@ -58,15 +59,23 @@ export function PositionPicker({
     placeholderData: keepPreviousData,
   });
   const stations = useStationMarkers(data);
+  const [width, setWidth] = useState(0);
+  const spot = {
+    key: 'spot',
+    kind: 'spot',
+    lat,
+    lng,
+    label: t('map.chosenSpot'),
+  } as const;
 
   return (
-    <View style={styles.frame}>
+    <View
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <MapCanvas
         focus={view.focus}
-        markers={[
-          ...stations,
-          { key: 'spot', kind: 'spot', lat, lng, label: t('map.chosenSpot') },
-        ]}
+        markers={clearStationLabels([...stations, spot], area, width)}
         onAreaChange={setArea}
         onPress={(point) => {
           setTapped(point);

@@ -8,6 +8,8 @@ export interface MapMarker extends LatLng {
   text?: string;
   /** A station's line colours. */
   colours?: string[];
+  /** Points that a station's label stands above its place (below when negative), to clear another marker. */
+  lift?: number;
   selected?: boolean;
   onPress?: () => void;
 }
@@ -24,7 +26,8 @@ export interface MapCanvasProps {
 export const MARKER_LAYERS: Record<MapMarker['kind'], number> = {
   position: 0,
   station: 1,
-  cluster: 2,
-  pin: 3,
+  pin: 2,
+  // Over pins, which are wide enough to be tapped beside it.
+  cluster: 3,
   spot: 4,
 };

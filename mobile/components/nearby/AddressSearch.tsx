@@ -15,6 +15,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { SkeletonBlocks } from '@/components/ui/Skeleton';
 import { TextField } from '@/components/ui/TextField';
 import { useDebounced } from '@/hooks/useDebounced';
+import { useFormat } from '@/hooks/useFormat';
 import { getJson } from '@/lib/api';
 
 interface AddressSearchProps {
@@ -37,6 +38,7 @@ export function AddressSearch({
   error,
 }: AddressSearchProps): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormat();
   const [text, setText] = useState('');
   const q = useDebounced(text.trim());
   const query = useQuery({
@@ -45,6 +47,14 @@ export function AddressSearch({
     enabled: q !== '',
   });
 
+  const translate = (match: GeocodeResult): GeocodeResult => {
+    const { kind, nameEn: name } = match;
+    if (language === 'ko' || !name) return match;
+    return {
+      ...match,
+      name: kind === 'station' ? t('map.station', { name }) : name,
+    };
+  };
   const row = (match: GeocodeResult, index: number): ReactElement => (
     <ListRow
       key={index}
@@ -83,7 +93,7 @@ export function AddressSearch({
         >
           {({ results }) =>
             results.length > 0 ? (
-              <RowGroup>{results.map(row)}</RowGroup>
+              <RowGroup>{results.map(translate).map(row)}</RowGroup>
             ) : (
               <Notice tone="neutral" text={t('nearby.address.none')} />
             )

@@ -15,11 +15,13 @@ import { useWorkplace } from '@/hooks/nearby/useWorkplace';
 import { useFormat } from '@/hooks/useFormat';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 
-function Leg({ leg }: { leg: RouteLeg }): ReactElement {
+function Leg({ leg }: { leg: RouteLeg }): ReactElement | null {
   const { t } = useTranslation();
   const { distance } = useFormat();
   const names = useSubwayNames();
   const value = t('nearby.commute.minutes', { minutes: leg.minutes });
+  // A workplace picked at a station leaves nothing to walk.
+  if (leg.mode === 'walk' && leg.metres === 0) return null;
   if (leg.mode === 'walk')
     return (
       <ListRow

@@ -21,7 +21,7 @@ interface PhotoTileProps {
 
 const useStyles = makeStyles(({ colors }) => ({
   tile: {
-    width: '48.5%',
+    width: '48%',
     aspectRatio: 4 / 3,
     borderRadius: radius.control,
     overflow: 'hidden',

@@ -23,7 +23,6 @@ interface PhotoUploaderProps {
 const ICONS = { camera: 'camera-outline', library: 'images-outline' } as const;
 const styles = StyleSheet.create({
   source: { flex: 1, alignSelf: 'stretch' },
-  grid: { columnGap: 0 },
 });
 
 export function PhotoUploader({
@@ -93,7 +92,7 @@ export function PhotoUploader({
           }}
         />
       )}
-      <Row wrap spread style={styles.grid}>
+      <Row wrap spread>
         {photos.map((photo, index) => (
           <PhotoTile
             key={photo.id}

@@ -34,6 +34,7 @@ export function DealStep(): ReactElement {
       <AmountField
         name="moveInCost"
         label={t('post.optional', { label: t('listings.field.moveInCost') })}
+        placeholder={t('post.moveInCostExample')}
         hint={t('post.moveInCostHint')}
       />
       <FlagField name="isDirectDeal" label={t('post.directDeal')} />

@@ -8,8 +8,8 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { CoverPhoto } from '@/components/listings/CoverPhoto';
 import { ListingCard } from '@/components/listings/ListingCard';
-import { ListingPhoto } from '@/components/listings/ListingPhoto';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
@@ -46,18 +46,11 @@ function DraftCard({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [cover] = draft.photoPaths;
   return (
     <Card style={styles.card} testID="draft-card">
       <Row gap="md">
-        {cover !== undefined && (
-          <ListingPhoto
-            private
-            thumbnail
-            path={cover}
-            label=""
-            style={styles.photo}
-          />
+        {draft.photoPaths.length > 0 && (
+          <CoverPhoto listing={draft} style={styles.photo} />
         )}
         <Column fill gap="xs">
           <Text bold numberOfLines={2}>

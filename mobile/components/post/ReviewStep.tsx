@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Fact } from '@/components/listings/Fact';
 import { FormPhotoImage } from '@/components/photos/FormPhotoImage';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -23,33 +24,7 @@ interface ReviewStepProps {
 
 const styles = StyleSheet.create({
   photo: { width: 72, height: 72, borderRadius: radius.control },
-  value: { flex: 1, textAlign: 'right' },
 });
-
-function Fact({
-  label,
-  value,
-}: {
-  label: string;
-  value: string | number | null;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Row gap="lg">
-      <Text variant="small" color="secondary">
-        {label}
-      </Text>
-      <Text
-        variant="small"
-        bold
-        color={value ? 'text' : 'danger'}
-        style={styles.value}
-      >
-        {value || t('post.review.missing')}
-      </Text>
-    </Row>
-  );
-}
 
 export function ReviewStep({ photos, onEdit }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toFailure } from '@/lib/failure';
+import { OTHER_ACCOUNT, toFailure } from '@/lib/failure';
 import { Notice } from './Notice';
 
 interface FormErrorProps {
@@ -17,6 +17,8 @@ export function FormError({
   const { t } = useTranslation();
   if (!error) return null;
   const { kind, code } = toFailure(error);
+  if (code === OTHER_ACCOUNT)
+    return <Notice tone="caution" text={t('common.otherAccount')} />;
   const message = messages?.[code ?? kind] ?? messages?.[kind];
   if (message) return <Notice tone="danger" text={message} />;
   return (

@@ -1,15 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
 import { useAwaitingSignIn } from '@/lib/sign-in-prompt';
-import { IconButton } from './IconButton';
 import { KeyboardSafe } from './KeyboardSafe';
-import { Row } from './Layout';
 import { SampleStrip } from './SampleStrip';
-import { Text } from './Text';
+import { SheetHeader } from './SheetHeader';
 
 interface SheetProps {
   visible: boolean;
@@ -34,7 +31,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   fill: { flex: 1 },
-  header: { paddingLeft: space.lg, padding: space.sm },
   content: { paddingHorizontal: space.lg, gap: space.md },
   scrolled: { paddingBottom: space.lg },
   footer: { padding: space.lg, paddingTop: space.md, gap: space.sm },
@@ -49,7 +45,6 @@ export function Sheet({
   footer,
   tall,
 }: SheetProps): ReactElement | null {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const signingIn = useAwaitingSignIn();
@@ -79,22 +74,7 @@ export function Sheet({
             ]}
           >
             <SampleStrip />
-            <Row style={styles.header}>
-              <Text
-                variant="heading"
-                role="heading"
-                aria-level={2}
-                style={styles.fill}
-              >
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                variant="plain"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </Row>
+            <SheetHeader title={title} onClose={onClose} />
             {tall ? (
               <View style={[styles.fill, styles.content]}>{children}</View>
             ) : (

@@ -3,7 +3,8 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { radius, space, typography } from '@/constants/theme';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Layout';
+import { Labelled } from './Labelled';
+import { Row } from './Layout';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -30,6 +31,7 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: `0 0 0 1px ${colors.brandText}`,
   },
   invalid: { borderColor: colors.danger },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,
     minWidth: 0,
@@ -60,19 +62,14 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
-  const note = error || hint;
   return (
-    <Column gap="xs">
-      {!hideLabel && (
-        <Text variant="small" bold>
-          {label}
-        </Text>
-      )}
+    <Labelled label={hideLabel ? undefined : label} hint={hint} error={error}>
       <Row
         style={[
           styles.box,
           focused && styles.focused,
           Boolean(error) && styles.invalid,
+          focused && Boolean(error) && styles.focusedInvalid,
         ]}
       >
         {icon && <Icon name={icon} color="secondary" />}
@@ -93,15 +90,6 @@ export function TextField({
         />
         {suffix !== undefined && <Text color="secondary">{suffix}</Text>}
       </Row>
-      {note ? (
-        <Text
-          variant="small"
-          role={error ? 'alert' : undefined}
-          color={error ? 'danger' : 'secondary'}
-        >
-          {note}
-        </Text>
-      ) : null}
-    </Column>
+    </Labelled>
   );
 }

@@ -9,12 +9,12 @@ import type {
   ConsultationRequest,
   ConsultationStatus,
 } from '@villa/domain/api/consultations';
-import { getRandomBytes } from 'expo-crypto';
 import { useRef } from 'react';
 import { useAccountList } from '@/hooks/account/useAccountList';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { api } from '@/lib/api';
 import type { ApiFailure } from '@/lib/failure';
+import { randomId } from '@/lib/random-id';
 
 export function useConsultations(
   box: ConsultationBox,
@@ -32,8 +32,7 @@ export function useRequestConsultation(): UseMutationResult<
   return useMutation({
     mutationFn: (request) => {
       const contents = JSON.stringify(request);
-      // Browsers offer randomUUID only over HTTPS.
-      const key = keys.current.get(contents) ?? getRandomBytes(16).join('-');
+      const key = keys.current.get(contents) ?? randomId();
       keys.current.set(contents, key);
       return api.post('/consultations', request, {
         headers: { 'Idempotency-Key': key },

@@ -17,8 +17,11 @@ import { useUser } from '@/stores/session';
 
 const FAVOURITES_KEY = ['listings', 'favourites'];
 
-export function useFavourites(): PagedQuery<ListingView> {
+export function useFavourites(options?: {
+  staleTime: number;
+}): PagedQuery<ListingView> {
   return usePagedQuery({
+    ...options,
     queryKey: FAVOURITES_KEY,
     path: '/me/favourites',
     params: { pageSize: MAX_PAGE_SIZE },
@@ -32,12 +35,10 @@ export function savedFavourite(
   client: QueryClient,
   id: string,
 ): { listing: ListingView; at: number } | undefined {
-  const saved = client
-    .getQueryCache()
-    .find<InfiniteData<FavouritesResponse>>({
-      queryKey: FAVOURITES_KEY,
-      exact: false,
-    })?.state;
+  const saved = client.getQueryCache().find<InfiniteData<FavouritesResponse>>({
+    queryKey: FAVOURITES_KEY,
+    exact: false,
+  })?.state;
   const listing = saved?.data?.pages
     .flatMap(({ items }) => items)
     .find((item) => item.id === id);

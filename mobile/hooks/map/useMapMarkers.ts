@@ -1,8 +1,11 @@
 import type { ListingCluster } from '@villa/domain/api/listings';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { MapMarker } from '@/components/map/map-types';
+import { size } from '@/constants/theme';
 import { useListingWords } from '@/hooks/listings/useListingWords';
 import { useFormat } from '@/hooks/useFormat';
+import { useWideScreen } from '@/hooks/useWideScreen';
 import { useLocation } from '@/stores/location';
 import {
   tapCluster,
@@ -10,6 +13,7 @@ import {
   type MapSelection,
   type MapTap,
 } from '@/utils/map-selection';
+import { clearStationLabels } from '@/utils/station-labels';
 import { useStationMarkers } from './stations';
 import type { MapLayers } from './useMapLayers';
 
@@ -22,6 +26,8 @@ export function useMapMarkers(
   const format = useFormat();
   const words = useListingWords();
   const { position } = useLocation();
+  const width =
+    useWindowDimensions().width - (useWideScreen() ? size.drawer : 0);
   const stations = useStationMarkers(layers?.stations, (station) =>
     onTap(tapStation(station)),
   );
@@ -61,7 +67,10 @@ export function useMapMarkers(
     selection?.kind === 'station'
       ? selection.station.id
       : selection?.kind === 'listing' && selection.id;
-  return markers.map((marker) => ({
+  const placed = layers
+    ? clearStationLabels(markers, layers.area, width)
+    : markers;
+  return placed.map((marker) => ({
     ...marker,
     selected: marker.key === selectedKey,
   }));

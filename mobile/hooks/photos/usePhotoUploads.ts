@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { toFailure, type ApiFailure } from '@/lib/failure';
@@ -11,6 +10,7 @@ import {
   refusalOf,
   type UploadRefusal,
 } from '@/lib/photos/upload';
+import { randomId } from '@/lib/random-id';
 
 export type PhotoProblem =
   UploadRefusal | 'too_many' | 'picker_failed' | 'no_room';
@@ -84,7 +84,7 @@ export function usePhotoUploads({ max, draftPhotos }: Options): PhotoUploads {
     const uri = await shrinkPhoto(asset).catch(() => null);
     if (!uri) return report('not_an_image');
     if (!isOpen.current) return;
-    const id = randomUUID();
+    const id = randomId();
     await keepPhoto(id, uri);
     setPhotos((all) => [...all, { id, isOnDevice: true, path: null }]);
     void upload(id);

@@ -26,6 +26,8 @@ export function useMyListings(): PagedQuery<AnyListing> {
   return usePagedQuery({
     queryKey: MINE,
     path: '/me/listings',
+    // Reports can hide a listing at any time.
+    staleTime: 0,
     meta: { persist: true, essential: true, account: true },
   });
 }

@@ -2,7 +2,6 @@ import { joiResolver } from '@hookform/resolvers/joi';
 import type { AnyListing } from '@villa/domain/api/listings';
 import { LISTING_LIMITS } from '@villa/domain/listings';
 import { FACT_NAMES, listingSchema } from '@villa/domain/schemas/listings';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
@@ -15,6 +14,7 @@ import {
   type PhotoUploads,
 } from '@/hooks/photos/usePhotoUploads';
 import { toFailure, type ApiFailure } from '@/lib/failure';
+import { randomId } from '@/lib/random-id';
 import {
   discardDraft,
   draftKey,
@@ -66,7 +66,7 @@ export function usePostForm({ userId, listing, onSaved }: Options): PostForm {
   const [saved] = useState(() => savedWork(listing));
   const [start] = useState(
     (): LocalDraft =>
-      restored ?? { ...saved, step: 'deal', idempotencyKey: randomUUID() },
+      restored ?? { ...saved, step: 'deal', idempotencyKey: randomId() },
   );
   const [step, setStep] = useState(start.step);
   const form = useForm<PostValues>({ defaultValues: start.values, resolver });

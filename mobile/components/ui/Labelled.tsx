@@ -1,29 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { Column } from './Layout';
+import { Text } from './Text';
 
 interface LabelledProps {
-  label: string;
+  label?: string;
   hint?: string;
   error?: string;
   children: ReactNode;
 }
 
-/** The label and note of a control that is not a text field. */
+/** A control with its label above, and its error or hint below. */
 export function Labelled({
   label,
   hint,
   error,
   children,
 }: LabelledProps): ReactElement {
-  const note = error ?? hint;
+  const note = error || hint;
   return (
     <Column gap="xs">
-      <Text variant="small" bold>
-        {label}
-      </Text>
+      {label !== undefined && (
+        <Text variant="small" bold>
+          {label}
+        </Text>
+      )}
       {children}
-      {note !== undefined && (
+      {note ? (
         <Text
           variant="small"
           role={error ? 'alert' : undefined}
@@ -31,7 +33,7 @@ export function Labelled({
         >
           {note}
         </Text>
-      )}
+      ) : null}
     </Column>
   );
 }
