@@ -62,7 +62,7 @@ describeApp('the Prices tab', (app) => {
     await expectWords(
       page,
       'headline',
-      /2 deals .* Last 6 months: ₩8M\/m² A steadier guide, from 12 deals/,
+      /2 deals .* Last 6 months: ₩8M\/m², 12 deals On the month 0.0% Few deals/,
     );
   });
 

@@ -38,8 +38,7 @@ export const en = {
     middleHalf: 'Middle half',
     usualHome: 'A usual home',
     pooledLabel: '{{label}}, {{months}} mo.',
-    pooled: 'Last {{months}} months: {{price}}',
-    pooledWhy: 'A steadier guide, from {{count, number}} deals.',
+    pooled: 'Last {{months}} months: {{price}}, {{deals, number}} deals',
     tooFew: 'Even a year holds too few deals here for a steady figure.',
     fewDistricts:
       'Only {{withDeals}} of {{total}} districts had a deal this month.',

@@ -40,8 +40,7 @@ export const ko: Translation<typeof en> = {
     middleHalf: '중간 50% 가격대',
     usualHome: '대표 면적 환산',
     pooledLabel: '{{label}}({{months}}개월)',
-    pooled: '최근 {{months}}개월 중위가 {{price}}',
-    pooledWhy: '거래가 적어 {{count, number}}건을 묶어 계산했습니다.',
+    pooled: '최근 {{months}}개월 중위가 {{price}} · {{deals, number}}건',
     tooFew: '1년 치를 모아도 거래가 적어 시세로 보기 어렵습니다.',
     fewDistricts:
       '{{total}}개 시·군·구 중 {{withDeals}}곳의 거래만 반영되었습니다.',

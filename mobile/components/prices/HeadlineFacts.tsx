@@ -43,9 +43,11 @@ function Fact({
 function ChangeFact({
   label,
   change,
+  thin,
 }: {
   label: string;
   change: PriceChange | null;
+  thin: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -55,7 +57,7 @@ function ChangeFact({
       </Text>
       <Row wrap gap="none" style={styles.change}>
         {change ? (
-          <ChangeLabel percent={change.percent} />
+          <ChangeLabel percent={change.percent} muted={thin} />
         ) : (
           <Text variant="small" color="secondary">
             {t('common.change.unknown')}
@@ -63,7 +65,7 @@ function ChangeFact({
         )}
         {change && !change.beyondNoise && (
           <Text variant="caption" color="secondary">
-            {t('prices.headline.noise')}
+            {t(thin ? 'prices.thin' : 'prices.headline.noise')}
           </Text>
         )}
       </Row>
@@ -89,10 +91,12 @@ export function HeadlineFacts({ prices }: { prices: Prices }): ReactElement {
           <ChangeFact
             label={t('prices.headline.onMonth')}
             change={prices.change}
+            thin={isThin(latest)}
           />
           <ChangeFact
             label={t('prices.headline.onYear')}
             change={prices.yearChange}
+            thin={isThin(latest)}
           />
         </Row>
       )}

@@ -24,11 +24,11 @@ export function HeadlineNotes({
       {isWeak && recent && (
         <Notice
           icon="layers-outline"
-          title={t('prices.headline.pooled', {
+          text={t('prices.headline.pooled', {
             months: recent.months,
             price: format.unitPrice(recent.medianPerM2),
+            deals: recent.sampleCount,
           })}
-          text={t('prices.headline.pooledWhy', { count: recent.sampleCount })}
         />
       )}
       {isWeak && !recent && (

@@ -1,8 +1,9 @@
-import { successorsOf } from '@villa/domain/regions';
+import { regionLabel, successorsOf } from '@villa/domain/regions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RegionGrid } from '@/components/regions/RegionGrid';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { useFormat } from '@/hooks/useFormat';
 
 interface UnknownRegionProps {
   regionCode: string;
@@ -17,6 +18,7 @@ export function UnknownRegion({
   onSearch,
 }: UnknownRegionProps): ReactElement {
   const { t } = useTranslation();
+  const { language } = useFormat();
   const successors = successorsOf(regionCode);
   if (successors.length === 0) {
     return (
@@ -35,7 +37,16 @@ export function UnknownRegion({
         title={t('prices.divided.title')}
         hint={t('prices.divided.hint')}
       />
-      <RegionGrid codes={successors} onPress={onPick} />
+      <RowGroup>
+        {successors.map((code) => (
+          <ListRow
+            key={code}
+            icon="location-outline"
+            title={regionLabel(code, language)}
+            onPress={() => onPick(code)}
+          />
+        ))}
+      </RowGroup>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { ownName } from '@/utils/region-names';
 
@@ -13,6 +14,8 @@ interface RegionTrailProps {
   code: string | null;
   onOpen: (code: string | null) => void;
 }
+
+const STEP = { paddingHorizontal: space.sm };
 
 /** The way down to the open region. Each step leads back up. */
 export function RegionTrail({ code, onOpen }: RegionTrailProps): ReactElement {
@@ -24,18 +27,20 @@ export function RegionTrail({ code, onOpen }: RegionTrailProps): ReactElement {
     <Row wrap gap="none">
       {above.map((step) => (
         <Row key={step} gap="none">
-          <Touchable onPress={() => onOpen(step)}>
+          <Touchable onPress={() => onOpen(step)} style={STEP}>
             <Text variant="small" bold center color="brandText">
               {step === null ? t('regions.provinces') : ownName(step, language)}
             </Text>
           </Touchable>
-          <Text aria-hidden>
-            {' '}
-            <Icon name="chevron-forward" size={14} color="secondary" />{' '}
-          </Text>
+          <Icon name="chevron-forward" size={14} color="secondary" />
         </Row>
       ))}
-      <Text variant="small" bold color={code === null ? 'secondary' : 'text'}>
+      <Text
+        variant="small"
+        bold
+        color={code === null ? 'secondary' : 'text'}
+        style={code !== null && STEP}
+      >
         {code === null ? t('regions.provinces') : ownName(code, language)}
       </Text>
     </Row>
