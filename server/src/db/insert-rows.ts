@@ -2,8 +2,8 @@ import type { Insertable } from 'kysely';
 import type { Writer } from './store';
 import type { Tables } from './tables';
 
-// Both databases cap the parameters of one statement.
-const ROWS_PER_STATEMENT = 500;
+// Short statements come in few shapes, so they are prepared once and reused.
+const ROWS_PER_STATEMENT = 50;
 
 export async function insertRows<Table extends keyof Tables>(
   tx: Writer,

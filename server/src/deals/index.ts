@@ -1,4 +1,4 @@
-export type { BatchFilter, DealBatch } from './batch';
+export type { BatchFilter, BatchKey, DealBatch } from './batch';
 export {
   batchOf,
   compareDeals,

@@ -1,6 +1,6 @@
 import { DealFlag, type Deal, type DealType } from '@villa/domain/deals';
 import type { Month } from '@villa/domain/months';
-import { packInOrder, type BatchRow } from '../deals';
+import type { BatchRow } from '../deals';
 import { allDays, daysBetween, type Days } from '../statistics';
 
 /** Blank, 신규 and 갱신, as `Deal.flags` holds them. Receipts are stored in this order. Sales are all blank. */
@@ -34,7 +34,7 @@ export interface SourceMonth {
 export function wholeMonth(
   dealType: DealType,
   month: Month,
-  districts: Map<string, Deal[]>,
+  batches: BatchRow[],
 ): SourceMonth {
   const cover = {
     days: allDays(month),
@@ -42,9 +42,6 @@ export function wholeMonth(
     neighbourhoods: null,
     perhapsPartial: [],
   };
-  const batches = [...districts].map(([districtCode, deals]) =>
-    packInOrder({ dealType, districtCode, month }, deals),
-  );
   return { dealType, month, cover, batches, askedAreas: [] };
 }
 

@@ -1,10 +1,10 @@
 import { DealFlag } from '@villa/domain/deals';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { makeDeal } from '../testing/deals';
+import { importDeals, makeDeal } from '../testing/deals';
 import { csvOf, downloadOf, importFiles, tableOf } from '../testing/downloads';
 import { freshContext } from '../testing/fresh-context';
-import { storedDeals } from '../testing/stored-figures';
+import { storedDeals, storedFigures } from '../testing/stored-figures';
 
 const DEALS = [
   makeDeal({
@@ -160,6 +160,22 @@ describe('one reader for every way of saving a download', () => {
         flags: DealFlag.dayIsRange,
       },
     ]);
+  });
+
+  it('gives a file too long to hold as objects the batches of its parts', async () => {
+    const deals = Array.from({ length: 26_000 }, (_, at) =>
+      makeDeal({
+        districtCode: at % 2 ? '11500' : '11680',
+        price: (26_000 - at) * 10_000,
+        building: `빌라 ${at}`,
+      }),
+    );
+    const [whole, parts] = [await freshContext(), await freshContext()];
+    await importFiles(whole, [tableOf(deals)]);
+    await importDeals(parts, deals);
+    expect(await storedFigures(whole.store)).toEqual(
+      await storedFigures(parts.store),
+    );
   });
 
   it('reads every sheet of a workbook that holds deals', async () => {

@@ -1,17 +1,15 @@
 import { initParser } from 'udsv';
 import { MAX_LINE_BYTES } from './limits';
 import { RefusedFile, cutOff, type Row, type Sheet } from './sheet';
-import type { Text } from './text';
+import { readText, type Text } from './text';
 
 const SEPARATORS = [',', '\t', ';', '|'];
-const BLOCK_LENGTH = 16_384;
 const MAX_LINES_IN_ROW = 50;
 
 /** The rows of these lines. One whose quotation is still open at the end is left out. */
 type Split = (lines: readonly string[]) => string[][];
 
-function commonestSeparator(text: Text): string {
-  const sample = text.read(0, BLOCK_LENGTH);
+function commonestSeparator(sample: string): string {
   const counts = SEPARATORS.map((separator) => sample.split(separator).length);
   return SEPARATORS[counts.indexOf(Math.max(...counts))] ?? ',';
 }
@@ -36,33 +34,35 @@ function splitter(separator: string): Split {
 }
 
 /** Whole lines, a few at a time, so that a large file is never held as cells. */
-function* blocksOf({ bytes, read }: Text): IterableIterator<string[]> {
-  const lineEnd = bytes.includes('\n') ? '\n' : '\r';
-  for (let start = 0; start < bytes.length;) {
-    const found = bytes.indexOf(
-      lineEnd,
-      Math.min(start + BLOCK_LENGTH, bytes.length - 1),
-    );
-    const end = found < 0 ? bytes.length : found;
-    if (end - start > BLOCK_LENGTH + MAX_LINE_BYTES) {
+function* blocksOf(
+  { size, range, encoding }: Text,
+  lineEnd: string,
+): IterableIterator<string[]> {
+  for (let start = 0; start < size;) {
+    const bytes = range(start, start + MAX_LINE_BYTES);
+    const isLast = start + bytes.length === size && !bytes.includes(lineEnd);
+    const end = isLast ? bytes.length : bytes.lastIndexOf(lineEnd);
+    if (end < 0)
       throw new RefusedFile(
         `It has a line of over ${MAX_LINE_BYTES / 1024} KB, so it is not a table.`,
       );
-    }
-    const block = read(start, end);
+    const block = bytes.toString(encoding, 0, end);
     yield (lineEnd === '\n' ? block.replaceAll('\r', '') : block).split(
       lineEnd,
     );
-    start = end + 1;
+    start += end + 1;
   }
 }
 
 /** Where every cell is quoted, only a cut leaves a separator at the end of a line. */
-function lacksLastCell({ bytes, read }: Text, separator: string): boolean {
+function lacksLastCell(
+  text: Text,
+  opening: string,
+  separator: string,
+): boolean {
   return (
-    read(bytes.length - 2) === `"${separator}` &&
-    !bytes.includes(`${separator}\n`) &&
-    !bytes.includes(`${separator}\r`)
+    readText(text, text.size - 2) === `"${separator}` &&
+    !new RegExp(`[${separator}][\\r\\n]`).test(opening)
   );
 }
 
@@ -72,11 +72,13 @@ function unclosedQuote(line: number): RefusedFile {
   );
 }
 
-function* rowsOf(text: Text, separator: string): IterableIterator<Row> {
+function* rowsOf(text: Text): IterableIterator<Row> {
+  const opening = readText(text, 0, MAX_LINE_BYTES);
+  const separator = commonestSeparator(opening);
   const split = splitter(separator);
   let line = 1;
   let open: string[] = [];
-  for (const lines of blocksOf(text)) {
+  for (const lines of blocksOf(text, opening.includes('\n') ? '\n' : '\r')) {
     const rows = open.length === 0 ? split(lines) : [];
     if (rows.length === lines.length) {
       for (const cells of rows) yield { cells, line: line++ };
@@ -94,16 +96,15 @@ function* rowsOf(text: Text, separator: string): IterableIterator<Row> {
   }
   if (open.length > 0)
     throw open.length === 1 ? cutOff(line) : unclosedQuote(line);
-  if (lacksLastCell(text, separator)) throw cutOff(line - 1);
+  if (lacksLastCell(text, opening, separator)) throw cutOff(line - 1);
 }
 
 /** Text whose cells are parted by commas, tabs, semicolons or bars. */
 export function delimitedSheet(text: Text): Sheet {
-  const separator = commonestSeparator(text);
   return {
     name: '',
     decode: text.decode,
-    lacksLineEnd: !/[\r\n]/.test(text.read(text.bytes.length - 1)),
-    rows: () => rowsOf(text, separator),
+    lacksLineEnd: !/[\r\n]/.test(readText(text, text.size - 1)),
+    rows: () => rowsOf(text),
   };
 }

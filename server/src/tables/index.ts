@@ -1,6 +1,6 @@
 export { type Table, decodedRows, findTables, openingRows } from './find-table';
 export { tooLarge } from './limits';
-export { openFile } from './open-file';
+export { openFile, weighFile } from './open-file';
 export {
   type Decode,
   RefusedFile,
@@ -9,4 +9,4 @@ export {
   alreadyDecoded,
   garbled,
 } from './sheet';
-export { type Text, looksGarbled } from './text';
+export { type Text, looksGarbled, readText } from './text';

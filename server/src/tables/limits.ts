@@ -2,9 +2,10 @@ import { RefusedFile } from './sheet';
 
 const MB = 1024 * 1024;
 
-/** A year of leases for all Korea is about 60 MB as CSV. One string holds at most 512 MB. */
+/** A year of leases for all Korea is about 50 MB as CSV. */
 export const MAX_FILE_BYTES = 480 * MB;
-export const MAX_UNPACKED_BYTES = 1024 * MB;
+/** A sheet is read as one string, which holds at most 512 MB. */
+export const MAX_UNPACKED_BYTES = 500 * MB;
 export const MAX_CELLS = 25_000_000;
 export const MAX_LINE_BYTES = 32 * 1024;
 /** How far down a header is looked for. */
@@ -12,6 +13,6 @@ export const MAX_HEADER_LINE = 200;
 
 export function tooLarge(what: string, limitBytes: number): RefusedFile {
   return new RefusedFile(
-    `${what} over the limit of ${limitBytes / MB} MB. Download a shorter period in each file.`,
+    `${what} over the limit of ${limitBytes / MB} MB. Download it as CSV, or a shorter period in each file.`,
   );
 }

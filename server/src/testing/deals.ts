@@ -1,5 +1,6 @@
-import { DEAL_TYPES, type Deal } from '@villa/domain/deals';
+import type { Deal } from '@villa/domain/deals';
 import type { Context } from '../context';
+import { packInOrder } from '../deals';
 import { groupBy } from '../reference';
 import { storeSource, wholeMonth } from '../records';
 
@@ -31,19 +32,16 @@ export async function importDeals(
   deals: readonly Partial<Deal>[],
 ): Promise<void> {
   const all = deals.map((each) => makeDeal(each));
-  const months = DEAL_TYPES.flatMap((dealType) =>
-    [
-      ...groupBy(
-        all.filter((deal) => deal.dealType === dealType),
-        ({ month }) => month,
-      ),
-    ].map(([month, inMonth]) =>
-      wholeMonth(
-        dealType,
-        month,
-        groupBy(inMonth, ({ districtCode }) => districtCode),
-      ),
-    ),
+  const batches = [
+    ...groupBy(
+      all,
+      (deal) => deal.dealType + deal.month + deal.districtCode,
+    ).values(),
+  ].map((group) => packInOrder(makeDeal(group[0]), group));
+  const months = [
+    ...groupBy(batches, (row) => row.deal_type + row.month).values(),
+  ].flatMap((rows) =>
+    rows[0] ? wholeMonth(rows[0].deal_type, rows[0].month, rows) : [],
   );
   await context.store.write((tx) =>
     storeSource(tx, months, context.now(), true),

@@ -1,13 +1,13 @@
-import { isMarketDeal, type DealType } from '@villa/domain/deals';
+import type { DealType } from '@villa/domain/deals';
 import type { Month } from '@villa/domain/months';
 import { RefusedFile, alreadyDecoded, type Table } from '../../tables';
-import { wholeMonth, type SourceMonth } from '../cover';
+import type { SourceMonth } from '../cover';
 import type { FeedItem } from '../feed-reply';
 import type { RowCounts } from '../report';
 import { ABSENT, dealTypeOfColumns, findColumns } from './columns';
+import { DealPile } from './deal-pile';
 import { checkHousingType } from './housing-type';
 import { Layout } from './layout';
-import { decodeBuildings } from './names';
 import { readNotice, type Notice } from './notice';
 import { RowReader } from './row-reader';
 import { monthsOfDownload } from './source-cover';
@@ -46,20 +46,19 @@ function readTable(
   const columns = findColumns(table.header);
   const notice = readNotice(table.notice);
   checkHousingType(table.header, columns, notice, table.sheetName);
-  const tally = new Tally(dealTypeOfColumns(columns));
+  const tally = new Tally(
+    dealTypeOfColumns(columns),
+    new DealPile(table.decode),
+  );
   const reader = new RowReader(new Layout(table, columns), lastMonth, tally);
   for (const row of table.rows) reader.add(row);
   checkReadable(tally);
-  const { dealType, rowsRead, skipped, problems, deals } = tally;
-  decodeBuildings(deals, table.decode);
+  const { dealType, rowsRead, skipped, problems, pile } = tally;
   return {
     dealType,
     rowsRead,
-    stored: deals.length,
-    marketDeals: deals.reduce(
-      (count, { flags }) => count + Number(isMarketDeal(flags)),
-      0,
-    ),
+    stored: pile.count,
+    marketDeals: pile.marketCount,
     skipped,
     problems,
     months: monthsOf(tally, notice, columns.contractKind !== ABSENT),
@@ -87,9 +86,9 @@ export function readFeedItems(
   return readTable(
     { sheetName: '', notice: [], header, rows, decode: alreadyDecoded },
     lastMonth,
-    ({ dealType, months }) =>
-      [...months].map(([month, { districts }]) => {
-        const source = wholeMonth(dealType, month, districts);
+    (tally) =>
+      [...tally.months].map(([month, { districts }]) => {
+        const source = tally.takeMonth(month);
         source.cover.perhapsPartial = [...districts.keys()].filter(
           (code) => !asked.has(code),
         );

@@ -3,6 +3,7 @@ import {
   RefusedFile,
   findTables,
   openFile,
+  readText,
   tooLarge,
   type Text,
 } from '../../tables';
@@ -20,12 +21,12 @@ export type FileReading =
 const MAX_REPLY_BYTES = 16 * 1024 * 1024;
 
 async function readSavedReply(
-  { bytes, read, decode }: Text,
+  text: Text,
   lastMonth: Month,
 ): Promise<FileReading> {
-  if (bytes.length > MAX_REPLY_BYTES)
+  if (text.size > MAX_REPLY_BYTES)
     throw tooLarge('For a reply of the feed, it is', MAX_REPLY_BYTES);
-  const reply = await parseFeedReply(decode(read()));
+  const reply = await parseFeedReply(text.decode(readText(text)));
   if (reply.kind === 'error') {
     const cause = reply.code
       ? `the feed answered with error ${reply.code}, ${reply.message}`

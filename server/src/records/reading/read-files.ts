@@ -1,14 +1,14 @@
 import { on } from 'node:events';
-import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import type { Month } from '@villa/domain/months';
+import { weighFile } from '../../tables';
 import { readFile, type FileReading } from './read-file';
 
 // Two readers keep the one thread that writes busy; more would only take memory.
 const WORKERS = 2;
 const FILES_AHEAD = 2 * WORKERS;
-const BYTES_WORTH_WORKERS = 8 * 1024 * 1024;
+const LARGE_BYTES = 8 * 1024 * 1024;
 // V8 lets a heap that may pass 2 GB grow fourfold between collections, and a smaller one twofold.
 const HEAP_LIMITS = {
   maxYoungGenerationSizeMb: 12,
@@ -17,18 +17,14 @@ const HEAP_LIMITS = {
 // Only the build has a worker script.
 const IS_BUILT = import.meta.url.endsWith('.js');
 
-async function isWorthWorkers(files: readonly string[]): Promise<boolean> {
+function isWorthWorkers(files: readonly string[]): boolean {
   if (!IS_BUILT || files.length <= WORKERS || availableParallelism() < WORKERS)
     return false;
-  const sizes = await Promise.all(
-    files.map((file) =>
-      stat(file).then(
-        ({ size }) => size,
-        () => 0,
-      ),
-    ),
-  );
-  return sizes.reduce((sum, size) => sum + size) > BYTES_WORTH_WORKERS;
+  const weights = files.map(weighFile);
+  // A large workbook needs more than a worker's heap, and two at once more than a small machine has.
+  if (weights.some(({ size, isWorkbook }) => isWorkbook && size > LARGE_BYTES))
+    return false;
+  return weights.reduce((sum, { size }) => sum + size, 0) > LARGE_BYTES;
 }
 
 async function* readInWorkers(
@@ -66,6 +62,6 @@ export async function* readFiles(
   files: readonly string[],
   lastMonth: Month,
 ): AsyncGenerator<[string, FileReading]> {
-  if (await isWorthWorkers(files)) yield* readInWorkers(files, lastMonth);
+  if (isWorthWorkers(files)) yield* readInWorkers(files, lastMonth);
   else for (const file of files) yield [file, await readFile(file, lastMonth)];
 }

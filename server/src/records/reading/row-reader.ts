@@ -47,11 +47,11 @@ export class RowReader {
     const kind = read.contractKind(at(cells, columns.contractKind));
     if (kind === null) return this.unreadable(row, columns.contractKind);
 
-    const deals = tally.cover(place, month, date.day, kind);
+    const slot = tally.cover(place, month, date.day, kind);
     if (tally.dealType === 'jeonse' && !this.isJeonse(row)) return;
     const flags = kind | (date.isRange ? DealFlag.dayIsRange : 0);
     const deal = this.dealOf(row, place, month, date.day, flags);
-    if (deal) deals.push(deal);
+    if (deal) tally.pile.add(slot, deal);
   }
 
   private dealOf(

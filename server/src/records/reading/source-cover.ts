@@ -6,7 +6,7 @@ import {
   daysBetween,
   type Days,
 } from '../../statistics';
-import { CONTRACT_KINDS, wholeMonth, type SourceMonth } from '../cover';
+import { CONTRACT_KINDS, type SourceMonth } from '../cover';
 import type { Notice, Period } from './notice';
 import type { Tally } from './tally';
 
@@ -55,7 +55,7 @@ export function monthsOfDownload(
   return [...tally.months].map(([month, { days: daysWithRows, districts }]) => {
     const days = statedDays(month, notice.period) | daysWithRows;
     return {
-      ...wholeMonth(tally.dealType, month, districts),
+      ...tally.takeMonth(month),
       cover: {
         days,
         kinds,

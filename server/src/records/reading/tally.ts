@@ -1,7 +1,9 @@
-import type { Deal, DealType } from '@villa/domain/deals';
+import type { DealType } from '@villa/domain/deals';
 import type { Month } from '@villa/domain/months';
 import type { ResolvedAddress } from '@villa/domain/regions';
 import { daysBetween, type Days } from '../../statistics';
+import { wholeMonth, type SourceMonth } from '../cover';
+import type { DealPile, Slot } from './deal-pile';
 
 export type SkipReason =
   | 'monthly_rent'
@@ -23,7 +25,7 @@ export interface RowProblem {
 export interface MonthTally {
   /** The days on which it has rows. */
   days: Days;
-  districts: Map<string, Deal[]>;
+  districts: Map<string, Slot>;
 }
 
 const PROBLEMS_LISTED = 100;
@@ -38,15 +40,19 @@ export class Tally {
   readonly kinds = new Set<number>();
   readonly places = new Set<ResolvedAddress>();
 
-  constructor(readonly dealType: DealType) {}
+  constructor(
+    readonly dealType: DealType,
+    readonly pile: DealPile,
+  ) {}
 
-  get deals(): Deal[] {
-    const deals: Deal[] = [];
-    for (const { districts } of this.months.values()) {
-      for (const list of districts.values())
-        for (const deal of list) deals.push(deal);
-    }
-    return deals;
+  /** The whole of a month, for every district that has a row in it. Call it once, after the last row. */
+  takeMonth(month: Month): SourceMonth {
+    const slots = [...(this.months.get(month)?.districts.values() ?? [])];
+    return wholeMonth(
+      this.dealType,
+      month,
+      slots.map((slot) => this.pile.take(slot)),
+    );
   }
 
   skip(reason: SkipReason): undefined {
@@ -59,21 +65,24 @@ export class Tally {
       this.problems.push({ line, reason, message });
   }
 
-  /** Any row widens the cover, even one that is then skipped. Returns the list for its deal. */
-  cover(
-    place: ResolvedAddress,
-    month: Month,
-    day: number,
-    kind: number,
-  ): Deal[] {
+  /** Any row widens the cover, even one that is then skipped. Returns the slot for its deal. */
+  cover(place: ResolvedAddress, month: Month, day: number, kind: number): Slot {
     let tally = this.months.get(month);
     if (!tally)
       this.months.set(month, (tally = { days: 0, districts: new Map() }));
-    let deals = tally.districts.get(place.districtCode);
-    if (!deals) tally.districts.set(place.districtCode, (deals = []));
+    const { districtCode } = place;
+    let slot = tally.districts.get(districtCode);
+    if (!slot) {
+      slot = {
+        key: { dealType: this.dealType, districtCode, month },
+        loose: [],
+        packed: [],
+      };
+      tally.districts.set(districtCode, slot);
+    }
     tally.days |= daysBetween(day, day);
     this.kinds.add(kind);
     this.places.add(place);
-    return deals;
+    return slot;
   }
 }
