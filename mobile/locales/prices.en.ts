@@ -21,10 +21,8 @@ export const en = {
     new_presale: 'New presale',
     old_sale: 'Older sale',
     old_jeonse: 'Older jeonse',
-    presaleNote:
-      'Presale prices are not published, so first sales of new villas (up to a year old) stand for them.',
-    capitalOnly:
-      'Presale prices cover Seoul, Gyeonggi and Incheon only. These are sale prices.',
+    presaleNote: 'The first sales of new villas stand for presale prices.',
+    capitalOnly: 'Presale prices cover Seoul, Gyeonggi and Incheon only.',
   },
   headline: {
     caption_one: '{{month}} median · {{count}} deal',

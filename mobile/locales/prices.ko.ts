@@ -24,10 +24,8 @@ export const ko: Translation<typeof en> = {
     new_presale: '신축 분양',
     old_sale: '구옥 매매',
     old_jeonse: '구옥 전세',
-    presaleNote:
-      '빌라 분양가는 공개되지 않아 준공 1년 이내 신축의 첫 매매가로 대신합니다.',
-    capitalOnly:
-      '신축 분양 시세는 수도권만 제공되어 매매 시세를 보여 드립니다.',
+    presaleNote: '분양가는 공개되지 않아 신축 첫 매매가로 대신합니다.',
+    capitalOnly: '신축 분양 시세는 수도권만 제공됩니다.',
   },
   headline: {
     caption_one: '{{month}} 중위가 · {{count}}건',

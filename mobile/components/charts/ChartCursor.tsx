@@ -16,7 +16,7 @@ interface ChartCursorProps {
   dots?: readonly CursorDot[];
 }
 
-const DOT = 12;
+const DOT = 9;
 
 const useStyles = makeStyles(({ colors }) => ({
   line: {
@@ -33,9 +33,9 @@ const useStyles = makeStyles(({ colors }) => ({
     width: DOT,
     height: DOT,
     borderRadius: DOT / 2,
-    borderWidth: 2.5,
+    borderWidth: 2,
     backgroundColor: colors.card,
-    boxShadow: `0 0 0 2px ${colors.card}`,
+    boxShadow: `0 0 0 1px ${colors.card}`,
   },
 }));
 

@@ -15,7 +15,7 @@ import { HeadlineNotes } from './HeadlineNotes';
 import { UnitPrice } from './UnitPrice';
 
 const styles = StyleSheet.create({
-  caption: { columnGap: space.sm },
+  caption: { columnGap: space.sm, marginBottom: 2 },
 });
 
 // Made once, so that a new figure does not draw it again.

@@ -47,7 +47,7 @@ function LineLayers({
   return (
     <>
       <Path testID="line" d={solid} {...stroke} strokeLinejoin="round" />
-      <Path testID="line-dashed" d={dashed} {...stroke} strokeDasharray="3 3" />
+      <Path testID="line-dashed" d={dashed} {...stroke} strokeDasharray="2 2" />
       <Path testID="dots" d={dotsPath(plot, filled, 2.5)} fill={color} />
       <Path
         testID="dots-hollow"
