@@ -12,7 +12,7 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { Context } from '../context';
 import { addFiguresRoute } from '../http/figures-route';
-import { readNeighbourhoodCounts } from '../statistics';
+import { loadNeighbourhoodCounts } from '../statistics';
 import { breakdownOf } from './breakdown';
 import { buildingHistory } from './building-history';
 import { jeonseRatioOf } from './jeonse-ratio';
@@ -46,13 +46,17 @@ export function addMarketRoutes(app: FastifyInstance, context: Context): void {
     Joi.object({}),
     regionTree,
   );
-  add(
-    '/regions/neighbourhoods',
-    "A district's neighbourhoods",
-    regionQuerySchema,
-    async ({ db }, { regionCode }) =>
-      neighbourhoodsOf(await readNeighbourhoodCounts(db), regionCode),
-  );
+  addFiguresRoute(app, context, {
+    url: '/regions/neighbourhoods',
+    summary: "A district's neighbourhoods",
+    query: regionQuerySchema,
+    snapshot: false,
+    answer: async ({ regionCode }) =>
+      neighbourhoodsOf(
+        await loadNeighbourhoodCounts(context.store),
+        regionCode,
+      ),
+  });
   addFiguresRoute(app, context, {
     url: '/regions/search',
     summary: 'Find a region, station, building or lot',

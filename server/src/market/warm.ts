@@ -3,7 +3,7 @@ import { categoriesOffered } from '@villa/domain/categories';
 import { CITIES, DISTRICTS, PROVINCES } from '@villa/domain/regions';
 import type { Context } from '../context';
 import { pace } from '../pace';
-import { readNeighbourhoodCounts } from '../statistics';
+import { loadNeighbourhoodCounts } from '../statistics';
 import { breakdownOf } from './breakdown';
 import { jeonseRatioOf } from './jeonse-ratio';
 import { type Market, openMarket } from './market';
@@ -42,7 +42,7 @@ async function* warmingSteps({ store, now }: Context): AsyncGenerator<Step> {
   for (const { code } of DISTRICTS)
     yield () => index.fetch(code, { context: store.db });
 
-  const known = await store.read(readNeighbourhoodCounts);
+  const known = await loadNeighbourhoodCounts(store);
   for (const district of DISTRICTS)
     for (const { code } of countedNeighbourhoods(known, district.code))
       yield* eachCategory(code, pricesOf);

@@ -1,4 +1,3 @@
-export { groupBy } from '@villa/domain/collections';
 export {
   type ReferenceReport,
   importReference,

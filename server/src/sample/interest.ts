@@ -9,7 +9,7 @@ import { DISTRICTS, neighbourhoodCode } from '@villa/domain/regions';
 import type { Context } from '../context';
 import { bumpFiguresVersion } from '../db/figures-version';
 import {
-  readNeighbourhoodCounts,
+  loadNeighbourhoodCounts,
   type NeighbourhoodCounts,
 } from '../statistics';
 import { storeInterestMonth, type Visit } from '../trends';
@@ -75,8 +75,8 @@ export async function addSampleInterest({
   now,
 }: Context): Promise<void> {
   const last = lastFullMonth(now());
+  const places = popularPlaces(await loadNeighbourhoodCounts(store));
   await store.write(async (tx) => {
-    const places = popularPlaces(await readNeighbourhoodCounts(tx));
     for (const [age, month] of monthRange(
       windowStart(last, MONTHS),
       last,

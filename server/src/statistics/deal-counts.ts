@@ -8,7 +8,7 @@ import { isMarketDeal, type DealType } from '@villa/domain/deals';
 import type { Month } from '@villa/domain/months';
 import type { Reader } from '../db/store';
 import type { DealBatch } from '../deals';
-import { readLoadedMonths } from './receipts';
+import { readCoverage } from './coverage';
 
 /** The market deals of one district and month. */
 export interface DealCounts {
@@ -73,7 +73,7 @@ export function countDeals(batch: DealBatch): DealCounts {
 export async function readDistrictMonths(
   db: Reader,
 ): Promise<Iterable<DistrictMonth>> {
-  const loaded = await readLoadedMonths(db);
+  const coverage = await readCoverage(db);
   const rows = await db
     .selectFrom('deal_counts')
     .select(['deal_type', 'month', 'districts'])
@@ -85,8 +85,11 @@ export async function readDistrictMonths(
     *[Symbol.iterator](): Iterator<DistrictMonth> {
       for (const { deal_type: dealType, month, districts } of rows) {
         for (const counts of JSON.parse(districts) as DealCounts[]) {
-          const provisional =
-            loaded[dealType].get(month)?.get(counts.districtCode) ?? false;
+          const provisional = coverage.isProvisional(
+            dealType,
+            month,
+            counts.districtCode,
+          );
           yield { dealType, month, provisional, ...counts };
         }
       }

@@ -1,13 +1,12 @@
 export { type Coverage, readCoverage } from './coverage';
 export {
-  type DealCounts,
   type DistrictMonth,
   countDeals,
   readDistrictMonths,
 } from './deal-counts';
 export {
   type NeighbourhoodCounts,
-  readNeighbourhoodCounts,
+  loadNeighbourhoodCounts,
 } from './neighbourhood-counts';
 export { type PriceStat, readPriceStats } from './price-stats';
 export {

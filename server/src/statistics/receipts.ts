@@ -31,7 +31,7 @@ export function allDays(month: Month): Days {
 }
 
 /** Each loaded district, and whether its month is provisional. */
-export function loadedDistricts(
+function loadedDistricts(
   month: Month,
   { days, early }: MonthReceipt,
 ): Map<string, boolean> {

@@ -5,7 +5,7 @@ import { freshContext } from '../testing/fresh-context';
 import {
   readCoverage,
   readDistrictMonths,
-  readNeighbourhoodCounts,
+  loadNeighbourhoodCounts,
   readPriceStats,
 } from '.';
 
@@ -98,7 +98,7 @@ describe('stored statistics', () => {
     ).toEqual(['2024-05', '2024-07', null, '2024-07']);
     expect(coverage.shareLoaded('sale', '2024-05', '11')).toBe(1 / 25);
     expect([
-      ...(await context.store.read(readNeighbourhoodCounts)).get('11500'),
+      ...(await loadNeighbourhoodCounts(context.store)).get('11500'),
     ]).toEqual([['화곡동', 3]]);
   });
 });

@@ -3,7 +3,6 @@ import type { TrendMeasure } from '@villa/domain/api/trends';
 import type { LatLng } from '@villa/domain/distance';
 import { FIRST_MONTH, type Month } from '@villa/domain/months';
 import type { Context } from '../context';
-import { perFiguresVersion } from '../db/figures-version';
 import type { Reader } from '../db/store';
 import { pace } from '../pace';
 import {
@@ -11,6 +10,7 @@ import {
   loadNetwork,
   neighbourhoodCentres,
 } from '../reference';
+import { slowPerFiguresVersion } from '../slow-figures';
 import {
   readCoverage,
   readDistrictMonths,
@@ -85,20 +85,8 @@ async function build({
   };
 }
 
-// The promise is wrapped so that the read ends with the snapshot, and other lookups run during the build.
-const startBuild = perFiguresVersion(async (db) => ({
-  figures: build(await readSnapshot(db)),
-}));
-let lastBuild: Promise<unknown> = Promise.resolve();
-
 /** Kept until the figures change. Call it outside `store.read` and `store.write`. */
-export async function loadFigures({ store }: Context): Promise<Figures> {
-  // A long import changes the figures faster than they can be built, so builds take turns.
-  await Promise.allSettled([lastBuild]);
-  const { figures } = await store.read(startBuild);
-  lastBuild = figures;
-  return figures;
-}
+export const loadFigures = slowPerFiguresVersion(readSnapshot, build);
 
 /** Builds the trends ahead of the first request for them. */
 export async function warmTrends(context: Context): Promise<void> {
@@ -107,5 +95,5 @@ export async function warmTrends(context: Context): Promise<void> {
     await context.store.read<unknown>(part);
     await pace();
   }
-  await loadFigures(context);
+  await loadFigures(context.store);
 }

@@ -9,7 +9,7 @@ import { loadFigures } from './load-figures';
 export async function placementShares(
   context: Context,
 ): Promise<PlacementShares | null> {
-  const { measures, serving, centres } = await loadFigures(context);
+  const { measures, serving, centres } = await loadFigures(context.store);
   const neighbourhoods = DEAL_TYPES.flatMap((dealType) =>
     DISTRICTS.flatMap(({ code }) => [
       ...measures[dealType].cube.rows('region', code),

@@ -40,7 +40,7 @@ export function addTrendsRoutes(app: FastifyInstance, context: Context): void {
     answer: async (query) => {
       const asked = checked(query);
       return answerTrends(
-        await loadFigures(context),
+        await loadFigures(context.store),
         asked,
         lastFullMonth(context.now()),
       );

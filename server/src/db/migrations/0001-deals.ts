@@ -1,7 +1,5 @@
-import type { ColumnDefinitionBuilder, SchemaModule } from 'kysely';
-
-const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
-  column.notNull();
+import type { SchemaModule } from 'kysely';
+import { required } from './columns';
 
 export async function createDealsTables(schema: SchemaModule): Promise<void> {
   await schema

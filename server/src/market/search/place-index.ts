@@ -13,7 +13,7 @@ import { pace } from '../../pace';
 import { loadNetwork } from '../../reference';
 import {
   type NeighbourhoodCounts,
-  readNeighbourhoodCounts,
+  loadNeighbourhoodCounts,
 } from '../../statistics';
 import { nameOf, regionOf } from '../region';
 import { countedNeighbourhoods } from '../region-lists';
@@ -144,10 +144,8 @@ const indexes = new WeakMap<NeighbourhoodCounts, Promise<Place[]>>();
 
 /** Every region, former name and station. They are indexed outside the transaction, so that other reads go on. */
 export async function loadPlaces(store: Store): Promise<Place[]> {
-  const [known, { stations }] = await store.read(
-    async (db) =>
-      [await readNeighbourhoodCounts(db), await loadNetwork(db)] as const,
-  );
+  const known = await loadNeighbourhoodCounts(store);
+  const { stations } = await store.read(loadNetwork);
   const places = indexes.get(known) ?? indexPlaces(known, stations);
   indexes.set(known, places);
   return places;
