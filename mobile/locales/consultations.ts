@@ -2,7 +2,7 @@ import type { Translation } from './translation';
 
 export const en = {
   title: 'Consultations',
-  request: 'Request a consultation',
+  request: 'Consultation',
   disclosure:
     'Your name and phone number go to the lister, who will contact you.',
   name: 'Name',

@@ -20,7 +20,7 @@ export const en = {
   notLoaded: 'This data is not loaded for this area.',
   none: 'None within {{distance}}.',
   address: {
-    example: 'Neighbourhood, building or station',
+    example: 'Area, building or station',
     none: 'No address matches. Try the neighbourhood or a station.',
     approximate: 'approximate position',
   },

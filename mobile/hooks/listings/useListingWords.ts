@@ -33,9 +33,8 @@ export function useListingWords(): ListingWords {
   return {
     title: (listing) => listingTitle(listing, format.language),
     amounts,
-    // A narrow card then breaks the line after the deal type, not between deposit and rent.
     price: (prices) =>
-      `${t(`listings.dealType.${prices.dealType}`)} ${amounts(prices).replace(' / ', '\u00A0/\u00A0')}`,
+      `${t(`listings.dealType.${prices.dealType}`)} ${amounts(prices)}`,
     floor,
     size: (listing) =>
       [
