@@ -4,7 +4,6 @@ import {
   type ReactElement,
   useCallback,
   useEffect,
-  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -14,28 +13,22 @@ import { Screen } from '@/components/ui/Screen';
 import { PRICES_KEY, pricesRead } from '@/hooks/prices/queries';
 import { usePriceView } from '@/hooks/prices/usePriceView';
 import { useReportInterest } from '@/hooks/prices/useReportInterest';
-import { useSettled } from '@/hooks/prices/useSettled';
-import { useFormat } from '@/hooks/useFormat';
 import { rememberRegion } from '@/stores/saved-regions';
 import { openBuilding } from '@/utils/prices/routes';
-import { linkOfView, offeredCategory } from '@/utils/prices/view';
+import { offeredCategory } from '@/utils/prices/view';
 import { type PickerMode, RegionHeader } from './RegionHeader';
 import { RegionPrices } from './RegionPrices';
 import { UnknownRegion } from './UnknownRegion';
 
 export function PriceLookup(): ReactElement {
   const client = useQueryClient();
-  const { unit } = useFormat();
+
   const { view, isChosen, change } = usePriceView();
   const { regionCode, category, range } = view;
   const [picker, setPicker] = useState<PickerMode | null>(null);
   const scroller = useRef<ScrollView>(null);
   const isKnown = findRegion(regionCode) !== undefined;
   const lookedUp = isChosen && isKnown ? regionCode : null;
-
-  const link = useMemo(() => linkOfView(view, unit), [view, unit]);
-  // A moment behind, so that a category switch does not wait for the header.
-  const sharedLink = useSettled(link) ?? link;
 
   useReportInterest(lookedUp);
   useEffect(() => {
@@ -69,7 +62,6 @@ export function PriceLookup(): ReactElement {
             regionCode={regionCode}
             onOpenPicker={setPicker}
             onPick={pick}
-            link={sharedLink}
           />
         }
       >

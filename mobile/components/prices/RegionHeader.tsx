@@ -14,7 +14,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useQuickRegions } from '@/hooks/regions/useQuickRegions';
 import { useFormat } from '@/hooks/useFormat';
-import type { LinkParams } from '@/utils/prices/view';
+import { lastPriceView } from '@/stores/last-price-view';
+import { FIRST_VIEW, linkOfView } from '@/utils/prices/view';
 import { ownName, parentsLabel } from '@/utils/region-names';
 
 export type PickerMode = 'browse' | 'type';
@@ -23,8 +24,6 @@ interface RegionHeaderProps {
   regionCode: string;
   onOpenPicker: (mode: PickerMode) => void;
   onPick: (code: string) => void;
-  /** What the share button sends. */
-  link: LinkParams;
 }
 
 const styles = StyleSheet.create({
@@ -36,7 +35,7 @@ function Shortcuts({
   regionCode,
   onOpenPicker,
   onPick,
-}: Omit<RegionHeaderProps, 'link'>): ReactElement {
+}: RegionHeaderProps): ReactElement {
   const { t } = useTranslation();
   const regions = useQuickRegions();
   const isAlone = regions.every(({ code }) => code === regionCode);
@@ -56,13 +55,12 @@ function Shortcuts({
   );
 }
 
-export const RegionHeader = memo(function RegionHeader({
-  link,
-  ...props
-}: RegionHeaderProps): ReactElement {
+export const RegionHeader = memo(function RegionHeader(
+  props: RegionHeaderProps,
+): ReactElement {
   const { regionCode, onOpenPicker } = props;
   const { t } = useTranslation();
-  const { language } = useFormat();
+  const { language, unit } = useFormat();
   const isKnown = findRegion(regionCode) !== undefined;
   const name = isKnown ? ownName(regionCode, language) : t('regions.title');
   return (
@@ -92,7 +90,13 @@ export const RegionHeader = memo(function RegionHeader({
           {isKnown && (
             <Row>
               <PinButton code={regionCode} variant="floating" />
-              <ShareButton variant="floating" path="/prices" params={link} />
+              <ShareButton
+                variant="floating"
+                path="/prices"
+                params={() =>
+                  linkOfView(lastPriceView.getState().view ?? FIRST_VIEW, unit)
+                }
+              />
             </Row>
           )}
         </Row>

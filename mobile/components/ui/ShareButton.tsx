@@ -11,7 +11,8 @@ import { Text } from './Text';
 interface ShareButtonProps extends Pick<IconButtonProps, 'variant'> {
   /** The app's route, such as `/prices`. */
   path: string;
-  params?: object;
+  /** A function is asked at the tap, which spares the button a redraw for each change of view. */
+  params?: object | (() => object);
 }
 
 const CONFIRMATION_MS = 2500;
@@ -51,9 +52,12 @@ export function ShareButton({
         label={t('common.share')}
         variant={variant}
         onPress={() =>
-          void shareLink(api.getUri({ url: `/app${path}`, params })).then(
-            setCopied,
-          )
+          void shareLink(
+            api.getUri({
+              url: `/app${path}`,
+              params: typeof params === 'function' ? params() : params,
+            }),
+          ).then(setCopied)
         }
       />
       {copied && (
