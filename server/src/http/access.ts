@@ -1,11 +1,8 @@
+import type { User } from '@villa/domain/api/accounts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError, forbidden } from './errors';
 
-export interface Caller {
-  id: string;
-  role: 'seeker' | 'lister' | 'moderator';
-  gender: 'f' | 'm' | 'unstated';
-}
+export type Caller = Pick<User, 'id' | 'role' | 'gender'>;
 
 /** `public` never looks at the token; `optional` uses a valid one. A route that names none is `user`. */
 export type Access = 'public' | 'optional' | 'user' | 'moderator';

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY_MS, HOUR_MS } from '@villa/domain/durations';
 import type { Context } from '../context';
 import { figuresVersion } from '../db/figures-version';
 import { refresh } from '../feed';
@@ -7,7 +8,6 @@ import { warmMarket } from '../market';
 import { sweepMedia } from '../media';
 import { rollUpInterest, warmTrends } from '../trends';
 
-const HOUR_MS = 60 * 60 * 1000;
 const FIGURES_POLL_MS = 2000;
 
 async function refreshIfKeyed(
@@ -57,7 +57,7 @@ export function startUpkeep(
     repeat('refresh', HOUR_MS, () => refreshIfKeyed(context, signal)),
     repeat('interest', HOUR_MS, () => rollUpInterest(context)),
     repeat('valuations', HOUR_MS, () => revalueListings(context)),
-    repeat('media', 24 * HOUR_MS, () => sweepMedia(context)),
+    repeat('media', DAY_MS, () => sweepMedia(context)),
   ];
   return async () => {
     stopping.abort();
