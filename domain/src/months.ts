@@ -75,3 +75,33 @@ export function koreanMonth(instant: Date): Month {
 export function lastFullMonth(instant: Date): Month {
   return addMonths(koreanMonth(instant), -1);
 }
+
+/** Both ends included. */
+export interface MonthSpan {
+  from: Month;
+  to: Month;
+}
+
+/** The unbroken runs among months that are in order. */
+export function spansOf(months: readonly Month[]): MonthSpan[] {
+  const spans: MonthSpan[] = [];
+  for (const month of months) {
+    const last = spans.at(-1);
+    if (last && addMonths(last.to, 1) === month) last.to = month;
+    else spans.push({ from: month, to: month });
+  }
+  return spans;
+}
+
+/** Such as `2014-07 to 2016-06, 2026-05`. */
+export function describeSpans(
+  spans: readonly MonthSpan[],
+  name: (month: Month) => string = String,
+  joiner: string = ' to ',
+): string {
+  return spans
+    .map(({ from, to }) =>
+      from === to ? name(from) : name(from) + joiner + name(to),
+    )
+    .join(', ');
+}

@@ -1,11 +1,6 @@
 import type { DealType } from '../deals';
-import type { Month } from '../months';
+import type { Month, MonthSpan } from '../months';
 import type { PlaceCategory } from './nearby';
-
-export interface MonthSpan {
-  from: Month;
-  to: Month;
-}
 
 /** Between 2014-07 and last month, every month is either loaded or missing. */
 export interface MonthsHeld {

@@ -1,11 +1,8 @@
-import type {
-  DataStatus,
-  MonthsHeld,
-  MonthSpan,
-} from '@villa/domain/api/status';
+import type { DataStatus, MonthsHeld } from '@villa/domain/api/status';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEAL_TYPES } from '@villa/domain/deals';
+import { describeSpans, type MonthSpan } from '@villa/domain/months';
 import { groupProvinces } from '@villa/domain/province-groups';
 import { regionLabel } from '@villa/domain/regions';
 import { Card } from '@/components/ui/Card';
@@ -17,11 +14,7 @@ function HeldMonths({ held }: { held: MonthsHeld }): ReactElement {
   const { t } = useTranslation();
   const { month } = useFormat();
   const list = (spans: MonthSpan[]): string =>
-    spans
-      .map(({ from, to }) =>
-        from === to ? month(from) : `${month(from)} – ${month(to)}`,
-      )
-      .join(', ');
+    describeSpans(spans, month, ' – ');
   if (held.loadedCount === 0)
     return (
       <Text variant="small" color="secondary">

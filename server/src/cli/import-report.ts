@@ -1,4 +1,4 @@
-import { addMonths, type Month } from '@villa/domain/months';
+import { describeSpans, spansOf, type Month } from '@villa/domain/months';
 import { regionLabel } from '@villa/domain/regions';
 import type {
   DealsReport,
@@ -27,18 +27,8 @@ const LINES_PER_LIST = 10;
 
 const number = (count: number): string => count.toLocaleString('en');
 
-/** Unbroken runs, as in `2014-07 to 2016-06, 2026-05`. */
-function monthRuns(months: readonly Month[]): string {
-  const firsts = months.filter(
-    (month) => !months.includes(addMonths(month, -1)),
-  );
-  const lasts = months.filter((month) => !months.includes(addMonths(month, 1)));
-  return firsts
-    .map((first, index) =>
-      first === lasts[index] ? first : `${first} to ${lasts[index]}`,
-    )
-    .join(', ');
-}
+const monthRuns = (months: readonly Month[]): string =>
+  describeSpans(spansOf(months));
 
 function shortList(lines: readonly string[]): string[] {
   const more =

@@ -1,17 +1,11 @@
-import type {
-  DataStatus,
-  MonthsHeld,
-  MonthSpan,
-} from '@villa/domain/api/status';
+import type { DataStatus, MonthsHeld } from '@villa/domain/api/status';
+import { describeSpans, type MonthSpan } from '@villa/domain/months';
 import { groupProvinces } from '@villa/domain/province-groups';
 import { PROVINCES, regionLabel } from '@villa/domain/regions';
 import { dataStatus } from '../status';
 import { withContext } from './with-context';
 
-const spans = (list: MonthSpan[]): string =>
-  list
-    .map(({ from, to }) => (from === to ? from : `${from} to ${to}`))
-    .join(', ') || 'none';
+const spans = (list: MonthSpan[]): string => describeSpans(list) || 'none';
 const held = ({ loaded, missing }: MonthsHeld): string =>
   `loaded ${spans(loaded)}; missing ${spans(missing)}`;
 const percent = (share: number): string => `${(share * 100).toFixed(1)}%`;

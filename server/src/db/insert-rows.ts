@@ -1,3 +1,4 @@
+import { chunksOf } from '@villa/domain/collections';
 import type { Insertable } from 'kysely';
 import type { Writer } from './store';
 import type { Tables } from './tables';
@@ -10,10 +11,10 @@ export async function insertRows<Table extends keyof Tables>(
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+  for (const chunk of chunksOf(rows, ROWS_PER_STATEMENT)) {
     await tx
       .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT) as never)
+      .values(chunk as never)
       .execute();
   }
 }

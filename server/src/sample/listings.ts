@@ -42,6 +42,13 @@ const NEAR_CITY_HALL: readonly Spot[] = [
   { regionCode: '11140-소공동', lat: 37.5638, lng: 126.9797 },
   { regionCode: '11140-무교동', lat: 37.5679, lng: 126.9792 },
 ];
+/** Each of these gets a tenth of the listings. */
+const OFTEN_LISTED: readonly (readonly Spot[])[] = [
+  SAMPLE_NEIGHBOURHOODS.filter(
+    ({ regionCode }) => regionCode === '11500-화곡동',
+  ),
+  NEAR_CITY_HALL,
+];
 const DESCRIPTION =
   '예시 매물입니다. 집, 가격, 그림은 모두 자동으로 만든 것이며 실제 매물이 아닙니다.\nA sample listing: the home, its price and its pictures are generated.';
 
@@ -132,7 +139,7 @@ export async function addSampleListings(
     for (let number = 0; number < LISTING_COUNT; number++) {
       const random = randomFor(`listing ${number}`);
       const spot = random.pick(
-        number % 10 === 9 ? NEAR_CITY_HALL : SAMPLE_NEIGHBOURHOODS,
+        OFTEN_LISTED[number % 10] ?? SAMPLE_NEIGHBOURHOODS,
       );
       const album = random.pick(albums);
       const cover = random.pick([0, 0, 1, 2, 3]);

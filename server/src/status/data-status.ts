@@ -1,10 +1,6 @@
-import type {
-  DataStatus,
-  MonthsHeld,
-  MonthSpan,
-} from '@villa/domain/api/status';
+import type { DataStatus, MonthsHeld } from '@villa/domain/api/status';
 import {
-  addMonths,
+  spansOf,
   FIRST_MONTH,
   lastFullMonth,
   monthRange,
@@ -16,16 +12,6 @@ import { lastRefresh } from '../feed';
 import { referenceCounts } from '../reference';
 import { readCoverage } from '../statistics';
 import { placementShares } from '../trends';
-
-function spansOf(months: readonly Month[]): MonthSpan[] {
-  const spans: MonthSpan[] = [];
-  for (const month of months) {
-    const last = spans.at(-1);
-    if (last && addMonths(last.to, 1) === month) last.to = month;
-    else spans.push({ from: month, to: month });
-  }
-  return spans;
-}
 
 function monthsHeld(
   loaded: readonly Month[],
