@@ -44,6 +44,17 @@ describe('a provisional month', () => {
     expect(await isProvisional(context, '11')).toBe(false);
   });
 
+  it('is cleared by a fuller download even where a row vanished and the stored ones stay', async () => {
+    const context = await freshContext(EARLY);
+    await importFiles(context, [downloadOf([...first, gangnam])]);
+    context.setNow(LATE);
+    const { files } = await importFiles(context, [
+      downloadOf([...first, makeDeal(), makeDeal()]),
+    ]);
+    expect(files[0].kept).toMatchObject([{ districtCode: '11680' }]);
+    expect(await isProvisional(context, '11')).toBe(false);
+  });
+
   it('is cleared for leases only once each contract kind has come again', async () => {
     const context = await freshContext(EARLY);
     const lease = (flags, day = 1) =>

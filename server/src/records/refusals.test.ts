@@ -23,7 +23,7 @@ const withCells = (at, cell) => [
 
 function statingHugeSize() {
   const archive = Buffer.from(zipSync({ 'xl/workbook.xml': strToU8('<a/>') }));
-  archive.writeUInt32LE(2 ** 31 - 1, 22);
+  archive.writeUInt32LE(2 ** 31 - 1, archive.indexOf('PK\x01\x02') + 24);
   return archive;
 }
 

@@ -1,4 +1,4 @@
-import { Unzip, UnzipInflate } from 'fflate';
+import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { MAX_CELLS, MAX_UNPACKED_BYTES, tooLarge } from './limits';
 import { RefusedFile } from './sheet';
 
@@ -33,18 +33,28 @@ class Extent {
   }
 }
 
+function statedSize(bytes: Buffer): number {
+  let size = 0;
+  unzipSync(bytes, {
+    filter: ({ originalSize }) => {
+      size += originalSize;
+      return false;
+    },
+  });
+  return size;
+}
+
 /**
  * Refuses a workbook that would not fit in memory, keeping none of it. An archive's stated sizes may be
- * absent or false, and one stray cell far from the table makes the reader fill all the space between.
+ * false, and one stray cell far from the table makes the reader fill all the space between.
  */
 export function measureWorkbook(bytes: Buffer): void {
   const extents: Extent[] = [];
-  let stated = 0;
+  const stated = statedSize(bytes);
   let unpacked = 0;
   const archive = new Unzip((entry) => {
     const extent = new Extent();
     extents.push(extent);
-    stated += entry.originalSize ?? 0;
     entry.ondata = (error, chunk): void => {
       if (error) throw error;
       unpacked += chunk.length;

@@ -1,4 +1,5 @@
-import readWorkbook from 'read-excel-file/node';
+// The package's Node entry streams the archive, and never answers for some damaged ones.
+import readWorkbook from 'read-excel-file/universal';
 import { measureWorkbook } from './measure-workbook';
 import { RefusedFile, alreadyDecoded, type Row, type Sheet } from './sheet';
 
@@ -16,7 +17,7 @@ function* rowsOf(data: readonly unknown[][]): IterableIterator<Row> {
 export async function workbookSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
     measureWorkbook(bytes);
-    const sheets = await readWorkbook(bytes);
+    const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       decode: alreadyDecoded,

@@ -1,7 +1,7 @@
+import { groupBy } from '@villa/domain/collections';
 import type { Deal } from '@villa/domain/deals';
 import type { Context } from '../context';
 import { packInOrder } from '../deals';
-import { groupBy } from '../reference';
 import { storeSource, wholeMonth } from '../records';
 
 /** An older villa sold in 화곡동 for 4,000,000 KRW per m², unless told otherwise. */

@@ -38,7 +38,7 @@ export type CellReaders = {
   ) => ReturnType<(typeof READERS)[Name]>;
 };
 
-const PLAIN_NUMBER = /^[\d.,]*$/;
+const PLAIN_NUMBER = /^[\d.,]{0,12}$/;
 
 /** A column has few distinct values, often in runs, so each is decoded and read once. */
 function remembered(

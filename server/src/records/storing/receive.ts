@@ -59,12 +59,13 @@ function clearEarly(
 export async function receive(
   tx: Writer,
   source: SourceMonth,
-  taken: readonly Offer[],
+  offers: readonly Offer[],
   now: Date,
   force: boolean,
 ): Promise<boolean> {
   const { dealType, month, cover } = source;
   const receipt = await readReceipt(tx, dealType, month);
+  const taken = offers.filter(({ stale }) => force || !stale);
   const before = JSON.stringify(receipt);
   // A source that brings no deal anywhere in the month is a copy of an earlier one, and keeps its date.
   const isFresh = force || taken.some(({ bringsNew }) => bringsNew);
@@ -75,6 +76,17 @@ export async function receive(
     if (isEarly && (isFresh || replacement))
       markEarly(receipt, offered.districtCode, cover);
     else if (!isEarly && isFresh)
+      clearEarly(receipt, offered.districtCode, cover, outside);
+  }
+  // In a fuller download, a district that merely lost a row has had no late reports, and must not hold its province back.
+  const growth = offers.reduce(
+    (sum, { offered, coveredCount }) => sum + offered.count - coveredCount,
+    0,
+  );
+  for (const { offered, outside, stale } of growth > 0 && !isEarly
+    ? offers
+    : []) {
+    if (stale === 'nothing_new')
       clearEarly(receipt, offered.districtCode, cover, outside);
   }
   if (JSON.stringify(receipt) === before) return false;

@@ -46,7 +46,7 @@ export async function storeSource(
       await replaceBatches(tx, dealType, month, rows);
       await updateStatistics(tx, dealType, month, rows.map(unpack));
     }
-    if ((await receive(tx, source, taken, now, force)) || rows.length > 0)
+    if ((await receive(tx, source, offers, now, force)) || rows.length > 0)
       outcome.changed = true;
 
     for (const { stale, offered, coveredCount } of force ? [] : offers) {
