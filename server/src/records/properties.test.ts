@@ -151,11 +151,11 @@ describe('malformed files', async () => {
     const context = await freshContext();
     const workbook = sound[3];
     const damaged = Array.from({ length: 60 }, (_, back) =>
-      Buffer.from(workbook).fill(
-        5,
-        workbook.length - back - 1,
-        workbook.length - back,
-      ),
+      Buffer.concat([
+        workbook.subarray(0, -back - 1),
+        Buffer.from('"'),
+        workbook.subarray(-back - 1),
+      ]),
     );
     expect((await importFiles(context, damaged)).files).toHaveLength(60);
   });

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { mkdir, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { strToU8, unzipSync, zipSync } from 'fflate';
@@ -22,8 +23,10 @@ const withCells = (at, cell) => [
 ];
 
 function statingHugeSize() {
-  const archive = Buffer.from(zipSync({ 'xl/workbook.xml': strToU8('<a/>') }));
-  archive.writeUInt32LE(2 ** 31 - 1, archive.indexOf('PK\x01\x02') + 24);
+  const archive = Buffer.from(
+    zipSync({ 'xl/workbook.xml': randomBytes(1_000_000) }),
+  );
+  archive.writeUInt32LE(600_000_000, archive.lastIndexOf('PK\x01\x02') + 24);
   return archive;
 }
 
