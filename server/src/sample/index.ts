@@ -1,1 +1,2 @@
 export { fillSampleStore } from './fill-store';
+export { writeSampleDeals } from './deal-files';
