@@ -1,5 +1,5 @@
 import { type Month, yearOf } from '@villa/domain/months';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { space, typography } from '@/constants/theme';
@@ -33,7 +33,53 @@ const useStyles = makeStyles(({ colors }) => ({
   month: { position: 'absolute', width: MONTH_LABEL_WIDTH },
 }));
 
-/** Grid lines and labels, to lie under a chart. Labels keep their size, since the plot cannot grow. */
+// Labels keep their size, since the plot cannot grow.
+const LABEL = {
+  variant: 'caption',
+  color: 'secondary',
+  allowFontScaling: false,
+} as const;
+
+// Most marks stay put from one chart to the next, and memo spares drawing them again.
+const Rule = memo(function Rule(place: {
+  top: number;
+  left: number;
+  width: number;
+}): ReactElement {
+  return <View style={[useStyles().rule, place]} />;
+});
+
+const ValueLabel = memo(function ValueLabel({
+  text,
+  ...place
+}: {
+  text: string | undefined;
+  top: number;
+  width: number;
+}): ReactElement {
+  return (
+    <Text {...LABEL} style={[useStyles().value, place]}>
+      {text}
+    </Text>
+  );
+});
+
+const MonthLabel = memo(function MonthLabel({
+  text,
+  ...place
+}: {
+  text: string;
+  top: number;
+  left: number;
+}): ReactElement {
+  return (
+    <Text {...LABEL} center style={[useStyles().month, place]}>
+      {text}
+    </Text>
+  );
+});
+
+/** Grid lines and labels, to lie under a chart. */
 export function ChartAxes({
   plot,
   axis,
@@ -45,52 +91,34 @@ export function ChartAxes({
   const showsYears = monthStep(plot) >= 12;
   // The last label may reach into the card's padding, but not past it.
   const lastLabelX = plot.left + plot.width - space.md;
-  const label = {
-    variant: 'caption',
-    color: 'secondary',
-    allowFontScaling: false,
-  } as const;
   return (
     <View aria-hidden style={styles.layer}>
       {axis.ticks.flatMap((tick, index) => {
         const top = Math.round(valueY(plot, axis, tick));
         return [
-          <View
+          <Rule
             key={`rule${index}`}
-            style={[styles.rule, { top, left: plot.left, width: plot.width }]}
+            top={top}
+            left={plot.left}
+            width={plot.width}
           />,
-          <Text
+          <ValueLabel
             key={`value${index}`}
-            {...label}
-            style={[
-              styles.value,
-              {
-                top: top - typography.caption.lineHeight / 2,
-                width: plot.left - 6,
-              },
-            ]}
-          >
-            {labels[index]}
-          </Text>,
+            text={labels[index]}
+            top={top - typography.caption.lineHeight / 2}
+            width={plot.left - 6}
+          />,
         ];
       })}
       {monthTicks(plot, months).map(({ index, month }) => (
-        <Text
+        <MonthLabel
           key={month}
-          {...label}
-          center
-          style={[
-            styles.month,
-            {
-              top: plot.top + plot.height + 4,
-              left:
-                Math.min(slotX(plot, index), lastLabelX) -
-                MONTH_LABEL_WIDTH / 2,
-            },
-          ]}
-        >
-          {showsYears ? yearOf(month) : format.shortMonth(month)}
-        </Text>
+          text={showsYears ? `${yearOf(month)}` : format.shortMonth(month)}
+          top={plot.top + plot.height + 4}
+          left={
+            Math.min(slotX(plot, index), lastLabelX) - MONTH_LABEL_WIDTH / 2
+          }
+        />
       ))}
     </View>
   );

@@ -75,14 +75,16 @@ export function PriceLookup(): ReactElement {
           />
         )}
       </Screen>
-      <RegionPicker
-        visible={picker !== null}
-        startTyping={picker === 'type'}
-        onClose={() => setPicker(null)}
-        onPick={pick}
-        onLikelyPick={prefetch}
-        onPickBuilding={({ region, lot }) => openBuilding(region.code, lot)}
-      />
+      {picker && (
+        <RegionPicker
+          visible
+          startTyping={picker === 'type'}
+          onClose={() => setPicker(null)}
+          onPick={pick}
+          onLikelyPick={prefetch}
+          onPickBuilding={({ region, lot }) => openBuilding(region.code, lot)}
+        />
+      )}
     </>
   );
 }
