@@ -81,11 +81,13 @@ describeApp('finding a place on the Prices tab', (app) => {
     await part(page, 'region-title').click();
     await press(page, 'Clear recent');
     await expectNoText(page, 'Bujeon-dong');
-    expect(
-      await page
-        .getByRole('dialog')
-        .getByRole('button', { name: 'Hwagok-dong' })
-        .count(),
-    ).toBe(1);
+    await expect
+      .poll(() =>
+        page
+          .getByRole('dialog')
+          .getByRole('button', { name: 'Hwagok-dong' })
+          .count(),
+      )
+      .toBe(1);
   });
 });
