@@ -1,3 +1,4 @@
+import { formatNumber } from '@villa/domain/numbers';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en, ko } from '@/locales';
@@ -17,6 +18,11 @@ void i18next.use(initReactI18next).init({
   // React draws every string as text, so escaping here would show entities.
   interpolation: { escapeValue: false },
 });
+
+// The built-in one makes a new Intl.NumberFormat for every count, which drops frames in a drag.
+i18next.services.formatter?.add('number', (value: number) =>
+  formatNumber(value),
+);
 
 usePreferences.subscribe((preferences) => {
   const language = languageOf(preferences);

@@ -5,6 +5,7 @@ import {
   type ReactElement,
   useRef,
 } from 'react';
+import { flushSync } from 'react-dom';
 import { clampSlot, slotAt } from './plot';
 import type { ChartScrubberProps } from './scrubber-props';
 
@@ -41,7 +42,8 @@ export function ChartScrubber({
   const originX = useRef(0);
 
   const moveTo = (next: number): void => {
-    if (next !== index) onChange(next);
+    // Moves arrive just before a frame, and React would otherwise draw them in the one after.
+    if (next !== index) flushSync(() => onChange(next));
   };
   const follow = (event: PointerEvent<HTMLDivElement>): void => {
     if (event.currentTarget.hasPointerCapture(event.pointerId))

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/constants/theme';
 
 interface ColumnProps extends ViewProps {
@@ -14,39 +14,45 @@ interface RowProps extends ColumnProps {
   spread?: boolean;
 }
 
+// Made once: the web turns a sheet into classes, but works out an inline style at every draw.
+const gaps = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(space).map(([name, gap]) => [name, { gap }]),
+  ),
+);
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});
+
 export function Column({
   gap = 'md',
   fill,
   style,
   ...props
 }: ColumnProps): ReactElement {
-  return (
-    <View
-      {...props}
-      style={[
-        gap !== 'none' && { gap: space[gap] },
-        fill && { flex: 1 },
-        style,
-      ]}
-    />
-  );
+  return <View {...props} style={[gaps[gap], fill && styles.fill, style]} />;
 }
 
 export function Row({
   gap = 'sm',
+  fill,
   wrap,
   spread,
   style,
   ...props
 }: RowProps): ReactElement {
   return (
-    <Column
+    <View
       {...props}
-      gap={gap}
       style={[
-        { flexDirection: 'row', alignItems: 'center' },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
+        styles.row,
+        gaps[gap],
+        fill && styles.fill,
+        wrap && styles.wrap,
+        spread && styles.spread,
         style,
       ]}
     />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
+import { quickTap } from '@/lib/quick-tap';
 import type { ChoiceProps } from './Pill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -41,7 +42,7 @@ export function Segmented<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={selected}
-            onPress={() => onChange(option.value)}
+            {...quickTap(() => onChange(option.value))}
             style={styles.segment}
           >
             <View style={[styles.face, selected && styles.selected]}>

@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import { typography, type ColorName } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { makeStyles } from '@/hooks/useTheme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -21,6 +21,12 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
 });
 
+const useInks = makeStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -29,7 +35,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -38,7 +44,7 @@ export function Text({
       style={[
         styles.base,
         styles[variant],
-        { color: colors[color] },
+        inks[color],
         bold && styles.bold,
         center && styles.center,
         style,

@@ -1,8 +1,10 @@
 import type { Prices } from '@villa/domain/api/prices';
 import { type ReactElement, memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
 import { openPriceCheck } from '@/utils/prices/routes';
 import { SourceNote } from '../SourceNote';
 import { BreakdownCard } from './BreakdownCard';
@@ -15,6 +17,11 @@ interface InsightsProps {
   onPickRegion: (code: string) => void;
 }
 
+const styles = StyleSheet.create({
+  // With a transform, a browser moves this without painting it again when the chart above changes height.
+  layer: { transform: [{ translateX: 0 }] },
+});
+
 /** All that lies below the chart. */
 export const Insights = memo(function Insights({
   prices,
@@ -24,7 +31,7 @@ export const Insights = memo(function Insights({
   const { regionCode, category } = prices;
   const kind = category === 'old_jeonse' ? 'deposit' : 'price';
   return (
-    <>
+    <Column gap="lg" style={styles.layer}>
       <PeriodStats prices={prices} />
       <Card
         title={t(`prices.check.invite.${kind}`)}
@@ -44,6 +51,6 @@ export const Insights = memo(function Insights({
         onPickRegion={onPickRegion}
       />
       <SourceNote />
-    </>
+    </Column>
   );
 });
