@@ -15,7 +15,9 @@ import { choose } from './support/trends';
 
 async function piecesOf(page: Page, layer: string) {
   return (
-    (await page.getByTestId(layer).getAttribute('d'))!.split('M').length - 1
+    (await part(page, 'price-chart')
+      .getByTestId(layer)
+      .getAttribute('d'))!.split('M').length - 1
   );
 }
 

@@ -21,7 +21,9 @@ describeRealData('the ministry’s records of 2014-07 to 2016-06', () =>
       });
       await expectWords(page, 'headline', '2016년 6월 중위가 · 427건 329만/㎡');
       expect(
-        (await page.getByTestId('dots').getAttribute('d'))!.match(/M/g),
+        (await part(page, 'price-chart')
+          .getByTestId('dots')
+          .getAttribute('d'))!.match(/M/g),
       ).toHaveLength(24);
       await part(page, 'readout').click();
       await expectText(page, '중위가 329만/㎡ · 427건');
@@ -48,10 +50,14 @@ describeRealData('the ministry’s records of 2014-07 to 2016-06', () =>
         'headline',
         /No data this month .* Last known: .* too few deals .* See Buyeo-gun/,
       );
-      expect(await page.getByTestId('dots').getAttribute('d')).toBe('');
-      expect(await page.getByTestId('dots-hollow').getAttribute('d')).toMatch(
-        /^M/,
-      );
+      expect(
+        await part(page, 'price-chart').getByTestId('dots').getAttribute('d'),
+      ).toBe('');
+      expect(
+        await part(page, 'price-chart')
+          .getByTestId('dots-hollow')
+          .getAttribute('d'),
+      ).toMatch(/^M/);
     });
   }),
 );

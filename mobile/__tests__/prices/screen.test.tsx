@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { RegionPicker } from '@/components/regions/RegionPicker';
@@ -50,7 +50,9 @@ it('draws the chart with the phone’s components, and opens the deals of the mo
   fireEvent.press(screen.getByText('Older jeonse'));
   await screen.findByText('50 m² ≈ ₩75M');
   expect(
-    screen.getByTestId('line', { includeHiddenElements: true }).props.d,
+    within(screen.getByTestId('price-chart')).getByTestId('line', {
+      includeHiddenElements: true,
+    }).props.d,
   ).toMatch(/^M.+L/);
 
   fireEvent(

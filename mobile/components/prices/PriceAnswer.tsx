@@ -1,11 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import type { Prices } from '@villa/domain/api/prices';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, memo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { SkeletonBlocks } from '@/components/ui/Skeleton';
 import { size, space } from '@/constants/theme';
+import { usePrices } from '@/hooks/prices/usePrices';
 import type { ChangeView } from '@/hooks/prices/usePriceView';
 import type { PriceView } from '@/utils/prices/view';
 import { ChartOptions } from './chart/ChartOptions';
@@ -13,8 +12,7 @@ import { PriceChart } from './chart/PriceChart';
 import { Headline } from './Headline';
 import { NoRecords } from './NoRecords';
 
-interface PriceAnswerProps extends Pick<PriceView, 'range' | 'overlay'> {
-  query: UseQueryResult<Prices>;
+export interface PriceAnswerProps extends PriceView {
   onChange: ChangeView;
   onPickRegion: (code: string) => void;
 }
@@ -22,12 +20,14 @@ interface PriceAnswerProps extends Pick<PriceView, 'range' | 'overlay'> {
 const SKELETON = <SkeletonBlocks heights={[56, 78, 48, 240]} />;
 
 /** The first screenful: the median, its change and the chart. */
-export function PriceAnswer({
-  query,
+export const PriceAnswer = memo(function PriceAnswer({
+  regionCode,
+  category,
   onChange,
   onPickRegion,
   ...view
 }: PriceAnswerProps): ReactElement {
+  const query = usePrices({ regionCode, category }, view.range);
   // On a phone the window's width is right, so the chart is drawn once and not after a layout.
   const expected =
     Math.min(useWindowDimensions().width, size.content) - 2 * space.lg;
@@ -64,4 +64,4 @@ export function PriceAnswer({
       {isDrawable && <ChartOptions {...view} onChange={onChange} />}
     </Card>
   );
-}
+});

@@ -6,9 +6,9 @@ import { usePrices } from '@/hooks/prices/usePrices';
 import type { ChangeView } from '@/hooks/prices/usePriceView';
 import { useSettled } from '@/hooks/prices/useSettled';
 import { type PriceView, offeredCategory } from '@/utils/prices/view';
+import { CategoryAnswers } from './CategoryAnswers';
 import { CategorySwitch } from './CategorySwitch';
 import { Insights } from './insights/Insights';
-import { PriceAnswer } from './PriceAnswer';
 
 interface RegionPricesProps {
   view: PriceView;
@@ -22,7 +22,7 @@ export function RegionPrices({
   onPickRegion,
 }: RegionPricesProps): ReactElement {
   const { t } = useTranslation();
-  const { regionCode, range, overlay } = view;
+  const { regionCode, range } = view;
   const category = offeredCategory(regionCode, view.category);
   const query = usePrices({ regionCode, category }, range);
   const belowFold = useSettled(query.data);
@@ -43,10 +43,9 @@ export function RegionPrices({
             )}
           </Text>
         )}
-        <PriceAnswer
-          query={query}
-          range={range}
-          overlay={overlay}
+        <CategoryAnswers
+          {...view}
+          category={category}
           onChange={onChange}
           onPickRegion={onPickRegion}
         />
