@@ -26,12 +26,6 @@ export interface PriceFigure {
   sampleCount: number;
 }
 
-/** The months that a figure pools, both ends included. */
-export interface MonthWindow {
-  from: Month;
-  to: Month;
-}
-
 export interface RegionQuery {
   regionCode: string;
 }

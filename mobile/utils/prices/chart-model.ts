@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import {
   type ValueAxis,
   gutterFor,
+  countAxis,
   roundAxis,
   valueY,
 } from '@/components/charts/axes';
@@ -83,8 +84,10 @@ export function modelPriceChart(
   const priceLabels = priceAxis.ticks.map((tick) =>
     tick === 0 ? '0' : format.money(tick),
   );
-  const mostDeals = Math.max(1, ...series.map((point) => point.sampleCount));
-  const volumeLabels = ['', t('prices.chart.volumeTick', { deals: mostDeals })];
+  const volumeTop = countAxis(
+    Math.max(1, ...series.map((point) => point.sampleCount)),
+  ).max;
+  const volumeLabels = ['', t('prices.chart.volumeTick', { deals: volumeTop })];
   const left = gutterFor([...priceLabels, ...volumeLabels]);
   const across = { left, width: width - left, count: series.length };
   const pricePlot = { ...across, top: PRICE_TOP, height: PRICE_HEIGHT };
@@ -99,7 +102,7 @@ export function modelPriceChart(
     priceAxis,
     priceLabels,
     volumePlot: { ...across, top: VOLUME_TOP, height: VOLUME_HEIGHT },
-    volumeAxis: { min: 0, max: mostDeals, ticks: [0, mostDeals] },
+    volumeAxis: { min: 0, max: volumeTop, ticks: [0, volumeTop] },
     volumeLabels,
     wholePlot: { ...pricePlot, height: PLOTS_HEIGHT - PRICE_TOP },
     lines: lines.map((line, index) => ({
@@ -111,7 +114,7 @@ export function modelPriceChart(
       sampleCount === 0
         ? null
         : PLOTS_HEIGHT -
-          Math.max(LEAST_BAR_HEIGHT, (sampleCount / mostDeals) * VOLUME_HEIGHT),
+          Math.max(LEAST_BAR_HEIGHT, (sampleCount / volumeTop) * VOLUME_HEIGHT),
     ),
   };
 }

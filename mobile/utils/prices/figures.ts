@@ -1,6 +1,6 @@
+import type { MonthSpan } from '@villa/domain/months';
 import {
   JEONSE_CAUTION_RATIO,
-  type MonthWindow,
   type PriceFigure,
   type PricePoint,
   THIN_SAMPLE,
@@ -65,7 +65,7 @@ export function summarisePeriod(series: readonly PricePoint[]): PeriodSummary {
   };
 }
 
-export function windowText({ from, to }: MonthWindow, format: Format): string {
+export function windowText({ from, to }: MonthSpan, format: Format): string {
   return from === to
     ? format.month(to)
     : span(format.shortMonth(from), format.shortMonth(to), format);

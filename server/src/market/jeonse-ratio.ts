@@ -1,7 +1,7 @@
+import type { MonthSpan } from '@villa/domain/months';
 import {
   JEONSE_RISK_RATIO,
   type JeonseRatio,
-  type MonthWindow,
   POOLED_MONTHS,
   POOLED_SAMPLE,
   type RegionQuery,
@@ -78,7 +78,7 @@ function matchLeases(leases: Selection, sales: Selection): Ratios {
 function districtRatios(
   market: Market,
   districtCode: string,
-  window: MonthWindow | null,
+  window: MonthSpan | null,
 ): Promise<Ratios> {
   return keep(market, `ratios ${districtCode} ${window?.to}`, async () => {
     const district = requireRegion(districtCode);

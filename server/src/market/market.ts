@@ -1,9 +1,11 @@
-import {
-  DEFAULT_SERIES_MONTHS,
-  type MonthWindow,
-} from '@villa/domain/api/prices';
+import { DEFAULT_SERIES_MONTHS } from '@villa/domain/api/prices';
 import type { DealType } from '@villa/domain/deals';
-import { type Month, lastFullMonth, windowStart } from '@villa/domain/months';
+import {
+  type Month,
+  lastFullMonth,
+  windowStart,
+  type MonthSpan,
+} from '@villa/domain/months';
 import type { Region } from '@villa/domain/regions';
 import { LRUCache } from 'lru-cache';
 import { perFiguresVersion } from '../db/figures-version';
@@ -72,7 +74,7 @@ export function latestMonth(
   );
 }
 
-export function windowEnding(to: Month, months: number): MonthWindow {
+export function windowEnding(to: Month, months: number): MonthSpan {
   return { from: windowStart(to, months), to };
 }
 
@@ -81,7 +83,7 @@ export function latestWindow(
   region: Region,
   dealType: DealType,
   months: number,
-): MonthWindow | null {
+): MonthSpan | null {
   const to = latestMonth(market, region, dealType);
   return to === null ? null : windowEnding(to, months);
 }
@@ -91,7 +93,7 @@ export async function batchesOf(
   market: Market,
   region: Region,
   dealType: DealType,
-  { from, to }: MonthWindow,
+  { from, to }: MonthSpan,
 ): Promise<DealBatch[]> {
   const districtCodes = districtCodesOf(region);
   const recent = latestWindow(market, region, dealType, DEFAULT_SERIES_MONTHS);

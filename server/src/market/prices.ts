@@ -1,7 +1,6 @@
 import {
   DEFAULT_SERIES_MONTHS,
   type DistrictCoverage,
-  type MonthWindow,
   type PricePoint,
   type Prices,
   type PricesQuery,
@@ -16,6 +15,7 @@ import {
   lastFullMonth,
   monthRange,
   windowStart,
+  type MonthSpan,
 } from '@villa/domain/months';
 import type { Region } from '@villa/domain/regions';
 import { invalidInput } from '../http/errors';
@@ -41,7 +41,7 @@ function seriesWindow(
   market: Market,
   region: Region,
   { category, from, to }: PricesQuery,
-): MonthWindow | null {
+): MonthSpan | null {
   if (to && to < FIRST_MONTH)
     throw invalidInput({ to: `to must be ${FIRST_MONTH} or later` });
   if (from && to && from > to)
@@ -71,7 +71,7 @@ async function computePrices(
   market: Market,
   region: Region,
   category: Category,
-  window: MonthWindow | null,
+  window: MonthSpan | null,
 ): Promise<Prices> {
   const { coverage, db } = market;
   const dealType = dealTypeOf(category);

@@ -1,11 +1,10 @@
-import type { MonthWindow } from '@villa/domain/api/prices';
 import {
   type Category,
   categoryOf,
   dealTypeOf,
 } from '@villa/domain/categories';
 import { type DealType, isMarketDeal } from '@villa/domain/deals';
-import { yearOf } from '@villa/domain/months';
+import { yearOf, type MonthSpan } from '@villa/domain/months';
 import { type Region, neighbourhoodNameOf } from '@villa/domain/regions';
 import type { DealColumns } from '@villa/domain/valuation';
 import type { DealBatch } from '../deals';
@@ -25,7 +24,7 @@ export async function selectType(
   market: Market,
   region: Region,
   dealType: DealType,
-  window: MonthWindow | null,
+  window: MonthSpan | null,
 ): Promise<Selection> {
   return {
     batches: window ? await batchesOf(market, region, dealType, window) : [],
@@ -38,7 +37,7 @@ export async function selectCategory(
   market: Market,
   region: Region,
   category: Category,
-  window: MonthWindow | null,
+  window: MonthSpan | null,
 ): Promise<Selection> {
   return {
     ...(await selectType(market, region, dealTypeOf(category), window)),

@@ -1,6 +1,5 @@
-import type { MonthWindow } from '@villa/domain/api/prices';
 import type { DealType } from '@villa/domain/deals';
-import { koreanMonth, yearOf } from '@villa/domain/months';
+import { koreanMonth, yearOf, type MonthSpan } from '@villa/domain/months';
 import { districtCodeOf, neighbourhoodNameOf } from '@villa/domain/regions';
 import {
   type Appraisal,
@@ -24,7 +23,7 @@ export interface HomeToValue extends Home {
 }
 
 export interface Valuer {
-  value(home: HomeToValue): Promise<Appraisal & { window: MonthWindow }>;
+  value(home: HomeToValue): Promise<Appraisal & { window: MonthSpan }>;
 }
 
 interface DistrictDeals {

@@ -1,7 +1,8 @@
+import type { MonthSpan } from '../../months';
 import type { AreaBand } from '../../bands';
 import type { Category } from '../../categories';
 import type { ValueBand } from '../../valuation';
-import type { CategoryQuery, MonthWindow, PriceFigure } from '../prices';
+import type { CategoryQuery, PriceFigure } from '../prices';
 import type { RegionName } from '../regions';
 
 /** Years from build to contract, both ends included. */
@@ -34,7 +35,7 @@ export interface Breakdown {
   regionCode: string;
   category: Category;
   /** Null when nothing is imported for the province. */
-  window: MonthWindow | null;
+  window: MonthSpan | null;
   overall: PriceFigure;
   byArea: BreakdownRow<AreaBand>[];
   byAge: BreakdownRow<AgeBand>[];
@@ -58,14 +59,14 @@ export interface Ranking {
   category: Category;
   /** The region whose parts are ranked: `regionCode`, or a neighbourhood's district. */
   withinCode: string;
-  window: MonthWindow | null;
+  window: MonthSpan | null;
   items: RankedRegion[];
 }
 
 /** `GET /prices/jeonse-ratio` with a `RegionQuery`. */
 export interface JeonseRatio {
   regionCode: string;
-  window: MonthWindow | null;
+  window: MonthSpan | null;
   /** The median of lease over sale on the same lot, as 0.7191. Null under `POOLED_SAMPLE` matches. */
   ratio: number | null;
   /** Leases that found a matching sale. */
@@ -86,7 +87,7 @@ export interface PriceCheck {
   regionCode: string;
   category: Category;
   /** The 24 months that the chart shows. */
-  window: MonthWindow | null;
+  window: MonthSpan | null;
   comparableCount: number;
   /** The middle half of comparable deals for this area. Null under 5 of them: "Not enough data". */
   band: ValueBand | null;

@@ -1,5 +1,5 @@
+import type { MonthSpan } from '@villa/domain/months';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { MonthWindow } from '@villa/domain/api/prices';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +18,7 @@ interface InsightCardProps<Data> {
 }
 
 /** A card over pooled months. It fails in one line, so that the cards around it stay in reach. */
-export function InsightCard<Data extends { window: MonthWindow | null }>({
+export function InsightCard<Data extends { window: MonthSpan | null }>({
   title,
   measure,
   query: { data, error, refetch },
