@@ -1,10 +1,9 @@
 import { CATEGORIES, categoriesOffered } from '@villa/domain/categories';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSettled } from '@/hooks/prices/useSettled';
+import { Covered } from './Covered';
 import { PriceAnswer, type PriceAnswerProps } from './PriceAnswer';
-
-const styles = StyleSheet.create({ waiting: { display: 'none' } });
 
 /** Shows one category's answer, and draws the others out of sight, so that a switch only uncovers one. */
 export function CategoryAnswers({
@@ -20,17 +19,17 @@ export function CategoryAnswers({
   );
   const settled = useSettled(current);
   return (
-    <>
+    <View>
       {CATEGORIES.map((each) => {
         const view = each === category ? current : settled;
         if (!view || !categoriesOffered(view.regionCode).includes(each))
           return null;
         return (
-          <View key={each} style={each !== category && styles.waiting}>
+          <Covered key={each} isCovered={each !== category}>
             <PriceAnswer {...view} {...handlers} category={each} />
-          </View>
+          </Covered>
         );
       })}
-    </>
+    </View>
   );
 }
