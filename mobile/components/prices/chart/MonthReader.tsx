@@ -1,5 +1,12 @@
 import type { Month } from '@villa/domain/months';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MONTH_AXIS_HEIGHT } from '@/components/charts/ChartAxes';
@@ -36,11 +43,20 @@ export function MonthReader({
     series.find((each) => each.month === month) ??
     series.findLast(({ sampleCount }) => sampleCount > 0) ??
     series.at(-1);
-  if (!point) return null;
+  // The cursor keeps up with the finger. On a slow phone the words follow when there is time.
+  const lagging = useDeferredValue(point);
+  const read = lagging && series.includes(lagging) ? lagging : point;
+  const words = useMemo(
+    () => read && describeMonth(read, t, format),
+    [read, t, format],
+  );
+  const openDeals = useCallback(
+    () => read && onOpenDeals(read.month),
+    [read, onOpenDeals],
+  );
+  if (!point || !read || !words) return null;
 
   const index = series.indexOf(point);
-  const words = describeMonth(point, t, format);
-  const openDeals = (): void => onOpenDeals(point.month);
   const dots = lines.map(({ heights, points, color }) => ({
     y: heights[index] ?? null,
     color,
@@ -65,7 +81,7 @@ export function MonthReader({
       </View>
       {lines.length > 1 && (
         <SteadyBox height={lines.length * typography.small.lineHeight}>
-          <ComparedFigures lines={lines} index={index} />
+          <ComparedFigures lines={lines} index={series.indexOf(read)} />
         </SteadyBox>
       )}
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { View } from 'react-native';
 import { LegendMark } from '@/components/charts/ChartLegend';
 import { Icon } from '@/components/ui/Icon';
@@ -34,7 +34,10 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 const CHEVRON = <Icon name="chevron-forward" size={14} />;
 
 /** The month under the cursor, and the way to its deals. Its height never changes during a drag. */
-export function Readout({ words, onOpenDeals }: ReadoutProps): ReactElement {
+export const Readout = memo(function Readout({
+  words,
+  onOpenDeals,
+}: ReadoutProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable testID="readout" onPress={onOpenDeals} style={styles.readout}>
@@ -52,10 +55,10 @@ export function Readout({ words, onOpenDeals }: ReadoutProps): ReactElement {
       </Text>
     </Touchable>
   );
-}
+});
 
 /** Names each compared line, with its figure for the month under the cursor. */
-export function ComparedFigures({
+export const ComparedFigures = memo(function ComparedFigures({
   lines,
   index,
 }: {
@@ -84,4 +87,4 @@ export function ComparedFigures({
       ))}
     </View>
   );
-}
+});
